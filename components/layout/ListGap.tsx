@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/components/theme';
+
+/** The `ItemSeparatorComponent` of a list of cards. */
+export function ListGap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({ gap: { height: SPACING.list } });
