@@ -1,0 +1,6 @@
+import type { Dependencies } from '../../dependencies';
+import { createRouter, type Router } from '../../http/router';
+
+export function createCatalogRoutes(_dependencies: Dependencies): Router {
+  return createRouter();
+}

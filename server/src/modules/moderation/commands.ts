@@ -1,0 +1,3 @@
+import type { CommandContext } from '../../commandContext';
+
+export function registerModerationCommands(_context: CommandContext): void {}

@@ -1,0 +1,3 @@
+import type { CommandContext } from '../../commandContext';
+
+export function registerSyncCommands(_context: CommandContext): void {}

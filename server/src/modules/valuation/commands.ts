@@ -1,0 +1,3 @@
+import type { CommandContext } from '../../commandContext';
+
+export function registerValuationCommands(_context: CommandContext): void {}
