@@ -29,6 +29,7 @@ export interface FileDownload {
 export interface FileStorage {
   importFile(sourceUri: string, path: string): Promise<void>;
   getFileUri(path: string): string;
+  hasFile(path: string): Promise<boolean>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   readFileAsBase64(uri: string): Promise<string>;
@@ -69,8 +70,7 @@ export interface PickedPhoto extends PickedFile {
 
 /** `photos` is empty when the user cancels. */
 export type PhotoPickerResult =
-  | { status: 'picked'; photos: PickedPhoto[] }
-  | { status: 'permission_denied' };
+  { status: 'picked'; photos: PickedPhoto[] } | { status: 'permission_denied' };
 
 export interface PhotoPicker {
   takePhoto(): Promise<PhotoPickerResult>;
@@ -95,6 +95,8 @@ export interface ImageCache {
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getCurrentTime(): number;
+  /** Returns a function that cancels the timer. */
+  setTimer(callback: () => void, delayMs: number): () => void;
 }
 
 export interface UuidGenerator {

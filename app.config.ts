@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.studshelf';
+const CAMERA_PURPOSE =
+  'Studshelf uses the camera to scan minifigure codes and to photograph your collection.';
+const PHOTO_LIBRARY_PURPOSE = 'Studshelf adds the photos that you choose to your copies and MOCs.';
+
+const config: ExpoConfig = {
+  name: 'Studshelf',
+  slug: 'studshelf',
+  scheme: 'studshelf',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would hold records and a sync cursor without their session token.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        photosPermission: PHOTO_LIBRARY_PURPOSE,
+        microphonePermission: false,
+      },
+    ],
+    ['./plugins/withAsyncStorageSize.js', { sizeInMegabytes: 512 }],
+  ],
+};
+
+export default config;

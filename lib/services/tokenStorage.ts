@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from '@/types/services';
+
+const TOKEN_KEY = 'sessionToken';
+// iOS can prewarm the app while the phone is locked, and the token must not move with a backup.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStorage: TokenStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

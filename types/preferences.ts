@@ -1,0 +1,12 @@
+import type { DisplayCurrency } from '@/types/api';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export interface Preferences {
+  appearance: Appearance;
+  hasSeenWelcome: boolean;
+  /** The currency that was chosen on this device. A signed-in user's own choice overrides it. */
+  chosenCurrency: DisplayCurrency | null;
+  /** The device's currency, once the server has confirmed that it has rates for it. */
+  deviceCurrency: DisplayCurrency | null;
+}
