@@ -38,5 +38,78 @@ CREATE TABLE `users` (
 	CONSTRAINT `users_email_unique` UNIQUE(`email`)
 );
 --> statement-breakpoint
+CREATE TABLE `catalog_bag_codes` (
+	`code` varbinary(64) NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`boxed_set_id` binary(16),
+	`series_number` varchar(64) NOT NULL,
+	`series_name` varchar(500) NOT NULL,
+	`is_confirmed` boolean NOT NULL,
+	CONSTRAINT `catalog_bag_codes_code` PRIMARY KEY(`code`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_color_mappings` (
+	`external_system` enum('BL','BS','LD','LE') NOT NULL,
+	`external_id` varchar(64) NOT NULL,
+	`is_import_id` boolean NOT NULL,
+	`is_export_id` boolean NOT NULL,
+	`color_id` int NOT NULL,
+	`external_names` mediumtext NOT NULL,
+	CONSTRAINT `catalog_color_mappings_pk` PRIMARY KEY(`external_system`,`external_id`,`color_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_colors` (
+	`id` int NOT NULL,
+	`name` varchar(500) NOT NULL,
+	`rgb` varchar(6) NOT NULL,
+	`is_transparent` boolean NOT NULL,
+	CONSTRAINT `catalog_colors_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_elements` (
+	`element_id` varchar(64) NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`color_id` int NOT NULL,
+	`design_id` varchar(64),
+	CONSTRAINT `catalog_elements_element_id` PRIMARY KEY(`element_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_item_mappings` (
+	`external_system` enum('BL','BS','LD','LE') NOT NULL,
+	`external_id` varchar(64) NOT NULL,
+	`is_import_id` boolean NOT NULL,
+	`is_export_id` boolean NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`item_type` enum('set','minifig','part') NOT NULL,
+	CONSTRAINT `catalog_item_mappings_pk` PRIMARY KEY(`external_system`,`external_id`,`item_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_items` (
+	`item_key` int NOT NULL,
+	`id` binary(16) NOT NULL,
+	`type` enum('set','minifig','part') NOT NULL,
+	`number` varchar(64) NOT NULL,
+	`name` varchar(500) NOT NULL,
+	`theme` varchar(100),
+	`subthemes` varchar(500),
+	`year` smallint,
+	`pieces` int,
+	`image_url` varchar(500),
+	`is_listed` boolean NOT NULL,
+	`mold_group_key` int,
+	`contents` mediumtext,
+	`color_variants` mediumtext,
+	CONSTRAINT `catalog_items_item_key` PRIMARY KEY(`item_key`),
+	CONSTRAINT `catalog_items_id_unique` UNIQUE(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_state` (
+	`id` int NOT NULL,
+	`version` binary(16) NOT NULL,
+	CONSTRAINT `catalog_state_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 ALTER TABLE `password_resets` ADD CONSTRAINT `password_resets_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;
+ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `catalog_elements_design` ON `catalog_elements` (`design_id`);--> statement-breakpoint
+CREATE INDEX `catalog_item_mappings_item` ON `catalog_item_mappings` (`item_id`);

@@ -1,0 +1,119 @@
+import { getBaseSetNumber } from '../setNumber';
+import { InvertedIndex } from './invertedIndex';
+import type { SearchDocument } from './searchDocument';
+import { SpellingIndex } from './spellingIndex';
+import { tokenize } from './tokenize';
+
+/** Each term takes two bits of a 32-bit mask. */
+export const MAX_TERM_COUNT = 15;
+const WHOLE_WORD_SHIFT = MAX_TERM_COUNT;
+
+const MAX_JOINED_TERM_COUNT = 4;
+/** A similar word is searched too when it is this many times as frequent as the typed one. */
+const CORRECTION_FREQUENCY_RATIO = 10;
+const MAX_MISSPELLING_FREQUENCY = 20;
+
+export interface TermMatches {
+  /** One mask per document, valid until the next call of `matchTerms`. */
+  masks: Int32Array;
+  /** Set in a document's mask when every term matches in any way. */
+  allTermsMask: number;
+  /** Set in a document's mask when every term matches a whole word or number. */
+  wholeWordsMask: number;
+}
+
+/** Decides which of a query's terms each document matches. */
+export class TermMatcher {
+  private readonly spelling: SpellingIndex;
+
+  private constructor(
+    private readonly words: InvertedIndex,
+    private readonly compounds: InvertedIndex,
+    private readonly numbers: InvertedIndex,
+    private readonly masks: Int32Array,
+  ) {
+    this.spelling = new SpellingIndex(words.tokens);
+  }
+
+  static async build(documents: readonly SearchDocument[]): Promise<TermMatcher> {
+    return new TermMatcher(
+      await InvertedIndex.build(documents, listWords),
+      await InvertedIndex.build(documents, (document) => listCompounds(listWords(document))),
+      await InvertedIndex.build(documents, listNumberTokens),
+      new Int32Array(documents.length),
+    );
+  }
+
+  findByExactNumber(terms: readonly string[]): Uint32Array {
+    return this.numbers.findExact(terms.join('-'));
+  }
+
+  matchTerms(terms: readonly string[]): TermMatches {
+    this.masks.fill(0);
+    terms.forEach((term, startIndex) => {
+      const maxLength = Math.min(MAX_JOINED_TERM_COUNT, terms.length - startIndex);
+      for (let length = 1; length <= maxLength; length += 1) {
+        const termsMask = ((1 << length) - 1) << startIndex;
+        this.markJoinedTerms(terms.slice(startIndex, startIndex + length), termsMask);
+      }
+      this.markCorrections(term, 1 << startIndex);
+    });
+    const allTermsMask = (1 << terms.length) - 1;
+    return { masks: this.masks, allTermsMask, wholeWordsMask: allTermsMask << WHOLE_WORD_SHIFT };
+  }
+
+  /** Adjacent terms can be one word ("star fighter") or one number ("214.10-1"). */
+  private markJoinedTerms(terms: readonly string[], termsMask: number): void {
+    const word = terms.join('');
+    const number = terms.join('-');
+    const wholeWordMask = termsMask | (termsMask << WHOLE_WORD_SHIFT);
+    this.markDocuments(this.words.findExact(word), wholeWordMask);
+    this.markDocuments(this.compounds.findExact(word), wholeWordMask);
+    this.markDocuments(this.numbers.findExact(number), wholeWordMask);
+    this.markDocuments(this.words.findByPrefix(word), termsMask);
+    this.markDocuments(this.numbers.findByPrefix(number), termsMask);
+  }
+
+  /** A rare term can be an unfinished compound ("starw") or a misspelling ("millenium"). */
+  private markCorrections(term: string, termMask: number): void {
+    const frequency = this.words.findByPrefix(term).length + this.compounds.findExact(term).length;
+    if (frequency > MAX_MISSPELLING_FREQUENCY) {
+      return;
+    }
+    const similarWords = this.spelling.findSimilarWords(term);
+    const candidates = [
+      this.compounds.findByPrefix(term),
+      ...similarWords.map((word) => this.words.findExact(word)),
+    ];
+    for (const postings of candidates) {
+      if (postings.length > frequency * CORRECTION_FREQUENCY_RATIO) {
+        this.markDocuments(postings, termMask);
+      }
+    }
+  }
+
+  private markDocuments(postings: Uint32Array, mask: number): void {
+    const { masks } = this;
+    for (const documentIndex of postings) {
+      masks[documentIndex] = (masks[documentIndex] ?? 0) | mask;
+    }
+  }
+}
+
+function listWords({ item, subthemes }: SearchDocument): string[] {
+  return tokenize(`${item.name}, ${item.theme ?? ''}, ${subthemes ?? ''}`);
+}
+
+/** Joins each word to the next, so that "xwing" finds "X-Wing" and "r2d2" finds "R2-D2". */
+function listCompounds(words: readonly string[]): string[] {
+  return words.flatMap((word, index) => {
+    const nextWord = words[index + 1];
+    return nextWord === undefined || /^\d/.test(word) ? [] : [word + nextWord];
+  });
+}
+
+function listNumberTokens({ item }: SearchDocument): string[] {
+  const numbers =
+    item.type === 'set' ? [item.number, getBaseSetNumber(item.number)] : [item.number];
+  return numbers.map((number) => tokenize(number).join('-'));
+}
