@@ -109,7 +109,88 @@ CREATE TABLE `catalog_state` (
 	CONSTRAINT `catalog_state_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `copies` (
+	`id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`color_id` int,
+	`quantity` int NOT NULL,
+	`sealed` boolean NOT NULL,
+	`box_condition` enum('none','poor','fair','good','mint'),
+	`instructions_present` boolean,
+	`completeness` enum('complete','incomplete','unknown') NOT NULL,
+	`missing_parts_note` varchar(1000),
+	`missing_parts` mediumtext NOT NULL,
+	`wear_grade` tinyint,
+	`yellowing` boolean,
+	`stickers_applied` boolean,
+	`is_kept_built` boolean NOT NULL,
+	`purchase_price` decimal(12,2),
+	`purchase_currency` char(3),
+	`purchase_date` date,
+	`location` varchar(200),
+	`notes` varchar(2000) NOT NULL,
+	`sold_at` date,
+	`sale_price` decimal(12,2),
+	`sale_currency` char(3),
+	`is_sale_shared` boolean NOT NULL,
+	`photo_ids` mediumtext NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `copies_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `mocs` (
+	`id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`title` varchar(80) NOT NULL,
+	`description` varchar(4000) NOT NULL,
+	`visibility` enum('private','published') NOT NULL,
+	`visibility_updated_at` datetime(3) NOT NULL,
+	`published_at` datetime(3),
+	`part_count` int NOT NULL,
+	`parts` mediumtext NOT NULL,
+	`photo_ids` mediumtext NOT NULL,
+	`instruction_ids` mediumtext NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `mocs_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_epochs` (
+	`id` tinyint NOT NULL,
+	`epoch` binary(16) NOT NULL,
+	CONSTRAINT `sync_epochs_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_records` (
+	`record_type` enum('copy','moc','wishlistEntry') NOT NULL,
+	`id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`sync_version` bigint unsigned NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	`deleted_at` datetime(3),
+	`content_bytes` int unsigned NOT NULL,
+	CONSTRAINT `sync_records_record_type_id_pk` PRIMARY KEY(`record_type`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `wishlist_entries` (
+	`id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`notes` varchar(2000) NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `wishlist_entries_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 ALTER TABLE `password_resets` ADD CONSTRAINT `password_resets_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `copies` ADD CONSTRAINT `copies_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `mocs` ADD CONSTRAINT `mocs_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `sync_records` ADD CONSTRAINT `sync_records_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `wishlist_entries` ADD CONSTRAINT `wishlist_entries_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `catalog_elements_design` ON `catalog_elements` (`design_id`);--> statement-breakpoint
-CREATE INDEX `catalog_item_mappings_item` ON `catalog_item_mappings` (`item_id`);
+CREATE INDEX `catalog_item_mappings_item` ON `catalog_item_mappings` (`item_id`);--> statement-breakpoint
+CREATE INDEX `copies_user_item` ON `copies` (`user_id`,`item_id`);--> statement-breakpoint
+CREATE INDEX `copies_shared_sales` ON `copies` (`is_sale_shared`);--> statement-breakpoint
+CREATE INDEX `mocs_gallery` ON `mocs` (`visibility`,`published_at`,`id`);--> statement-breakpoint
+CREATE INDEX `sync_records_changes` ON `sync_records` (`user_id`,`record_type`,`sync_version`,`id`,`updated_at`,`deleted_at`,`content_bytes`);--> statement-breakpoint
+CREATE INDEX `wishlist_entries_user_item` ON `wishlist_entries` (`user_id`,`item_id`);

@@ -1,0 +1,6 @@
+export const MAX_COPIES_PER_USER = 100_000;
+export const MAX_LOT_QUANTITY = 999_999;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_LOCATION_LENGTH = 200;
+export const MAX_MISSING_PARTS_NOTE_LENGTH = 1000;
+export const MAX_MISSING_PART_ROW_COUNT = 2500;

@@ -1,0 +1,1 @@
+export const MAX_WISHLIST_ENTRIES_PER_USER = 50_000;
