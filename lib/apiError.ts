@@ -1,6 +1,6 @@
 import { AxiosError, isAxiosError } from 'axios';
 
-import type { ErrorResponse } from '@/types/api';
+import type { ErrorResponse } from '@/redux/api/generated/studshelfApi';
 
 type ServerError = ErrorResponse['error'];
 

@@ -1,4 +1,4 @@
-import type { DisplayCurrency } from '@/types/api';
+import type { DisplayCurrency } from '@/redux/api/generated/studshelfApi';
 
 export type Appearance = 'system' | 'light' | 'dark';
 

@@ -1,4 +1,4 @@
-import type { User } from '@/types/api';
+import type { User } from '@/redux/api/generated/studshelfApi';
 import type { Services } from '@/types/services';
 
 const USER_KEY = 'session:user';

@@ -1,5 +1,5 @@
 import type { RootState } from '@/redux/types';
-import type { DisplayCurrency } from '@/types/api';
+import type { DisplayCurrency } from '@/redux/api/generated/studshelfApi';
 
 export function selectDisplayCurrency({ session, preferences }: RootState): DisplayCurrency {
   return (

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Session } from '@/lib/storage/sessionStorage';
-import type { User } from '@/types/api';
+import type { User } from '@/redux/api/generated/studshelfApi';
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 

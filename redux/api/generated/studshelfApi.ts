@@ -1,0 +1,242 @@
+import { baseApi as api } from "@/redux/api/baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signup`,
+        method: "POST",
+        body: queryArg.signUpRequest,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signin`,
+        method: "POST",
+        body: queryArg.signInRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/signout`, method: "POST" }),
+    }),
+    getCurrentUser: build.query<
+      GetCurrentUserApiResponse,
+      GetCurrentUserApiArg
+    >({
+      query: () => ({ url: `/me` }),
+    }),
+    updateCurrentUser: build.mutation<
+      UpdateCurrentUserApiResponse,
+      UpdateCurrentUserApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.updateUserRequest,
+      }),
+    }),
+    deleteCurrentUser: build.mutation<
+      DeleteCurrentUserApiResponse,
+      DeleteCurrentUserApiArg
+    >({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/password`,
+        method: "PUT",
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: "POST",
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    confirmPasswordReset: build.mutation<
+      ConfirmPasswordResetApiResponse,
+      ConfirmPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/confirm`,
+        method: "POST",
+        body: queryArg.passwordResetConfirmation,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as studshelfApi };
+export type GetHealthApiResponse = /** status 200 The database is reachable */ {
+  status: "ok";
+};
+export type GetHealthApiArg = void;
+export type SignUpApiResponse =
+  /** status 201 The new account and its first session */ AuthResponse;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type SignInApiResponse = /** status 200 A new session */ AuthResponse;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetCurrentUserApiResponse = /** status 200 The user */ User;
+export type GetCurrentUserApiArg = void;
+export type UpdateCurrentUserApiResponse =
+  /** status 200 The updated user */ User;
+export type UpdateCurrentUserApiArg = {
+  updateUserRequest: UpdateUserRequest;
+};
+export type DeleteCurrentUserApiResponse = unknown;
+export type DeleteCurrentUserApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse =
+  /** status 200 A new session; all others have ended */ AuthResponse;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmation: PasswordResetConfirmation;
+};
+export type ErrorCode =
+  | "invalid_request"
+  | "invalid_cursor"
+  | "invalid_reset_code"
+  | "objectionable_text"
+  | "file_unreadable"
+  | "clock_skew"
+  | "unknown_item"
+  | "unknown_color"
+  | "unauthenticated"
+  | "invalid_credentials"
+  | "account_deleted"
+  | "forbidden"
+  | "password_incorrect"
+  | "account_suspended"
+  | "not_found"
+  | "email_taken"
+  | "id_conflict"
+  | "sync_epoch_changed"
+  | "photo_required"
+  | "rules_not_accepted"
+  | "moc_taken_down"
+  | "file_limit_reached"
+  | "record_limit_reached"
+  | "storage_limit_reached"
+  | "gone"
+  | "body_too_large"
+  | "file_too_large"
+  | "image_too_large"
+  | "too_many_rows"
+  | "unsupported_media_type"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable"
+  | "mail_unavailable"
+  | "storage_full";
+export type ErrorResponse = {
+  error: {
+    code: ErrorCode;
+    message: string;
+    requestId: string;
+    fields?: {
+      [key: string]: string;
+    };
+  };
+};
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+  displayCurrency:
+    | (
+        | "USD"
+        | "EUR"
+        | "GBP"
+        | "CAD"
+        | "AUD"
+        | "NZD"
+        | "CHF"
+        | "SEK"
+        | "DKK"
+        | "NOK"
+        | "PLN"
+        | "JPY"
+        | null
+      )
+    | null;
+  rulesAcceptedAt: string | null;
+  createdAt: string;
+};
+export type AuthResponse = {
+  token: string;
+  user: User;
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+  displayName: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type DisplayCurrency =
+  | "USD"
+  | "EUR"
+  | "GBP"
+  | "CAD"
+  | "AUD"
+  | "NZD"
+  | "CHF"
+  | "SEK"
+  | "DKK"
+  | "NOK"
+  | "PLN"
+  | "JPY";
+export type UpdateUserRequest = {
+  displayName?: string;
+  displayCurrency?: DisplayCurrency;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordResetConfirmation = {
+  email: string;
+  code: string;
+  newPassword: string;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useSignUpMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useUpdateCurrentUserMutation,
+  useDeleteCurrentUserMutation,
+  useChangePasswordMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+} = injectedRtkApi;
