@@ -172,6 +172,42 @@ CREATE TABLE `sync_records` (
 	CONSTRAINT `sync_records_record_type_id_pk` PRIMARY KEY(`record_type`,`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `exchange_rate_imports` (
+	`id` int AUTO_INCREMENT NOT NULL,
+	`imported_at` datetime(3) NOT NULL,
+	CONSTRAINT `exchange_rate_imports_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `exchange_rates` (
+	`currency` char(3) NOT NULL,
+	`rate_date` date NOT NULL,
+	`units_per_euro` decimal(20,10) NOT NULL,
+	CONSTRAINT `exchange_rates_key` PRIMARY KEY(`currency`,`rate_date`)
+);
+--> statement-breakpoint
+CREATE TABLE `sale_observations` (
+	`id` binary(16) NOT NULL,
+	`item_id` binary(16) NOT NULL,
+	`grade` enum('used','new_sealed') NOT NULL,
+	`price` decimal(14,4) NOT NULL,
+	`currency` char(3) NOT NULL,
+	`sold_at` date NOT NULL,
+	`source` varchar(60) NOT NULL,
+	CONSTRAINT `sale_observations_key` PRIMARY KEY(`item_id`,`sold_at`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `value_computations` (
+	`computed_at` datetime(3) NOT NULL,
+	CONSTRAINT `value_computations_computed_at` PRIMARY KEY(`computed_at`)
+);
+--> statement-breakpoint
+CREATE TABLE `value_ranges` (
+	`item_id` binary(16) NOT NULL,
+	`currency` char(3) NOT NULL,
+	`grade_ranges` mediumtext NOT NULL,
+	CONSTRAINT `value_ranges_key` PRIMARY KEY(`item_id`,`currency`)
+);
+--> statement-breakpoint
 CREATE TABLE `wishlist_entries` (
 	`id` binary(16) NOT NULL,
 	`user_id` binary(16) NOT NULL,

@@ -73,6 +73,31 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.passwordResetConfirmation,
       }),
     }),
+    listCurrencies: build.query<
+      ListCurrenciesApiResponse,
+      ListCurrenciesApiArg
+    >({
+      query: () => ({ url: `/currencies` }),
+    }),
+    getValueHistory: build.query<
+      GetValueHistoryApiResponse,
+      GetValueHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalog/${encodeURIComponent(String(queryArg.id))}/value-history`,
+        params: {
+          currency: queryArg.currency,
+        },
+      }),
+    }),
+    getValuation: build.query<GetValuationApiResponse, GetValuationApiArg>({
+      query: (queryArg) => ({
+        url: `/me/valuation`,
+        params: {
+          currency: queryArg.currency,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -113,6 +138,20 @@ export type ConfirmPasswordResetApiResponse =
   /** status 200 A new session; all others have ended */ AuthResponse;
 export type ConfirmPasswordResetApiArg = {
   passwordResetConfirmation: PasswordResetConfirmation;
+};
+export type ListCurrenciesApiResponse =
+  /** status 200 The currencies that have rates */ CurrencyList;
+export type ListCurrenciesApiArg = void;
+export type GetValueHistoryApiResponse =
+  /** status 200 The ranges at the last 12 month ends, oldest first */ ValueHistory;
+export type GetValueHistoryApiArg = {
+  id: string;
+  currency?: DisplayCurrency;
+};
+export type GetValuationApiResponse =
+  /** status 200 The ranges of the user's items, and converted prices */ Valuation;
+export type GetValuationApiArg = {
+  currency?: DisplayCurrency;
 };
 export type ErrorCode =
   | "invalid_request"
@@ -226,6 +265,54 @@ export type PasswordResetConfirmation = {
   code: string;
   newPassword: string;
 };
+export type CurrencyList = {
+  /** The currencies that prices can be converted from */
+  currencies: string[];
+  displayCurrencies: DisplayCurrency[];
+};
+export type Grade = "used" | "new_sealed";
+export type GradeRange = {
+  grade: Grade;
+  /** 10th percentile; null below 5 samples */
+  low: string | null;
+  /** 90th percentile; null below 5 samples */
+  high: string | null;
+  /** low with four decimals */
+  unitLow: string | null;
+  /** high with four decimals */
+  unitHigh: string | null;
+  sampleSize: number;
+  windowDays: number;
+  sources: string[];
+};
+export type MonthEndRanges = {
+  date: string;
+  valueRanges: GradeRange[];
+};
+export type ValueHistory = {
+  currency: DisplayCurrency;
+  months: MonthEndRanges[];
+};
+export type ItemValuation = {
+  itemId: string;
+  valueRanges: GradeRange[];
+};
+export type ConvertedPrice = {
+  amount: string;
+  currency: string;
+  /** A price without a date is converted at the latest rate */
+  date: string | null;
+  convertedAmount: string;
+};
+export type Valuation = {
+  currency: DisplayCurrency;
+  /** Null before the first computation */
+  computedAt: string | null;
+  /** Owned and wishlist items that have sales */
+  items: ItemValuation[];
+  /** Each distinct purchase or sale price in another currency that has a rate */
+  convertedPrices: ConvertedPrice[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -239,4 +326,10 @@ export const {
   useChangePasswordMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
+  useListCurrenciesQuery,
+  useLazyListCurrenciesQuery,
+  useGetValueHistoryQuery,
+  useLazyGetValueHistoryQuery,
+  useGetValuationQuery,
+  useLazyGetValuationQuery,
 } = injectedRtkApi;
