@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While mounted, Android's back button calls `onPress` instead of navigating. */
+export function useHardwareBackPress(onPress: () => void): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+    return () => subscription.remove();
+  }, []);
+}
