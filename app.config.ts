@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.studshelf';
+const BRAND_COLOR = '#4B3A34';
 const CAMERA_PURPOSE =
   'Studshelf uses the camera to scan minifigure codes and to photograph your collection.';
 const PHOTO_LIBRARY_PURPOSE = 'Studshelf adds the photos that you choose to your copies and MOCs.';
@@ -13,12 +14,18 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     // A restored backup would hold records and a sync cursor without their session token.
     allowBackup: false,
     blockedPermissions: [
@@ -31,6 +38,10 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     'expo-localization',
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [

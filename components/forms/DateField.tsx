@@ -24,7 +24,7 @@ export function DateField({ label, value, onChange, onClear, error }: DateFieldP
   const { DatePicker, clock } = useServices();
   const { colors, colorScheme } = useTheme();
   const picker = useDisclosure();
-  const today = new Date(clock.now());
+  const today = new Date(clock.getCurrentTime());
 
   function openPicker() {
     Keyboard.dismiss();

@@ -44,6 +44,7 @@ export const LIGHT_COLORS = {
   infoBorder: '#BFDBFE',
   infoText: '#1D4ED8',
   illustrationFill: '#FDEAD2',
+  welcomeBackground: '#FFF8EE',
   cameraBackground: '#171210',
   /** Translucent layer over the camera preview or a photo. */
   scrim: '#171210A8',
@@ -93,5 +94,6 @@ export const DARK_COLORS: Colors = {
   infoBorder: '#31487A',
   infoText: '#A5C6FF',
   illustrationFill: '#3B2B1E',
+  welcomeBackground: '#171210',
   backdrop: '#000000A6',
 };

@@ -29,7 +29,7 @@ export const RADIUS = {
 export const SIZE = {
   touchTarget: 44,
   headerBar: 52,
-  tabBar: 54,
+  tabBar: 58,
   button: 52,
   input: 48,
   search: 46,
