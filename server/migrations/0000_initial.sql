@@ -139,6 +139,41 @@ CREATE TABLE `copies` (
 	CONSTRAINT `copies_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `moc_search_terms` (
+	`term` varbinary(96) NOT NULL,
+	`published_at` datetime(3) NOT NULL,
+	`moc_id` binary(16) NOT NULL,
+	CONSTRAINT `moc_search_terms_term_published_at_moc_id_pk` PRIMARY KEY(`term`,`published_at`,`moc_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `deleted_media_files` (
+	`user_id` binary(16) NOT NULL,
+	`id` binary(16) NOT NULL,
+	CONSTRAINT `deleted_media_files_user_id_id_pk` PRIMARY KEY(`user_id`,`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `media_deletion_queue` (
+	`object_key` varbinary(64) NOT NULL,
+	`delete_after` datetime(3),
+	CONSTRAINT `media_deletion_queue_object_key` PRIMARY KEY(`object_key`)
+);
+--> statement-breakpoint
+CREATE TABLE `media_files` (
+	`id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`owner_type` enum('copy','moc') NOT NULL,
+	`owner_id` binary(16) NOT NULL,
+	`media_role` enum('photo','instruction') NOT NULL,
+	`sync_version` bigint unsigned NOT NULL,
+	`object_key` varbinary(64) NOT NULL,
+	`kind` enum('image','pdf') NOT NULL,
+	`size_bytes` bigint unsigned NOT NULL,
+	`width` smallint,
+	`height` smallint,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `media_files_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `mocs` (
 	`id` binary(16) NOT NULL,
 	`user_id` binary(16) NOT NULL,
@@ -153,6 +188,32 @@ CREATE TABLE `mocs` (
 	`instruction_ids` mediumtext NOT NULL,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `mocs_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `abuse_reports` (
+	`id` int unsigned AUTO_INCREMENT NOT NULL,
+	`moc_id` binary(16) NOT NULL,
+	`reporter_id` binary(16) NOT NULL,
+	`reason` enum('inappropriate','copyright','spam','other') NOT NULL,
+	`details` varchar(1000) NOT NULL,
+	`reported_at` datetime(3) NOT NULL,
+	`resolved_at` datetime(3),
+	CONSTRAINT `abuse_reports_id` PRIMARY KEY(`id`),
+	CONSTRAINT `abuse_reports_by_moc` UNIQUE(`moc_id`,`reporter_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `blocked_users` (
+	`user_id` binary(16) NOT NULL,
+	`blocked_user_id` binary(16) NOT NULL,
+	`blocked_at` datetime(3) NOT NULL,
+	CONSTRAINT `blocked_users_user_id_blocked_user_id_pk` PRIMARY KEY(`user_id`,`blocked_user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `moc_takedowns` (
+	`moc_id` binary(16) NOT NULL,
+	`user_id` binary(16) NOT NULL,
+	`taken_down_at` datetime(3) NOT NULL,
+	CONSTRAINT `moc_takedowns_moc_id` PRIMARY KEY(`moc_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `sync_epochs` (
@@ -220,13 +281,26 @@ CREATE TABLE `wishlist_entries` (
 ALTER TABLE `password_resets` ADD CONSTRAINT `password_resets_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `copies` ADD CONSTRAINT `copies_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moc_search_terms` ADD CONSTRAINT `moc_search_terms_moc_id_mocs_id_fk` FOREIGN KEY (`moc_id`) REFERENCES `mocs`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `deleted_media_files` ADD CONSTRAINT `deleted_media_files_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `media_files` ADD CONSTRAINT `media_files_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `mocs` ADD CONSTRAINT `mocs_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `abuse_reports` ADD CONSTRAINT `abuse_reports_moc_id_mocs_id_fk` FOREIGN KEY (`moc_id`) REFERENCES `mocs`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `abuse_reports` ADD CONSTRAINT `abuse_reports_reporter_id_users_id_fk` FOREIGN KEY (`reporter_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `blocked_users` ADD CONSTRAINT `blocked_users_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `blocked_users` ADD CONSTRAINT `blocked_users_blocked_user_id_users_id_fk` FOREIGN KEY (`blocked_user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moc_takedowns` ADD CONSTRAINT `moc_takedowns_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sync_records` ADD CONSTRAINT `sync_records_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `wishlist_entries` ADD CONSTRAINT `wishlist_entries_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `catalog_elements_design` ON `catalog_elements` (`design_id`);--> statement-breakpoint
 CREATE INDEX `catalog_item_mappings_item` ON `catalog_item_mappings` (`item_id`);--> statement-breakpoint
 CREATE INDEX `copies_user_item` ON `copies` (`user_id`,`item_id`);--> statement-breakpoint
 CREATE INDEX `copies_shared_sales` ON `copies` (`is_sale_shared`);--> statement-breakpoint
+CREATE INDEX `moc_search_terms_by_moc` ON `moc_search_terms` (`moc_id`);--> statement-breakpoint
+CREATE INDEX `media_deletion_queue_by_time` ON `media_deletion_queue` (`delete_after`);--> statement-breakpoint
+CREATE INDEX `media_files_by_owner` ON `media_files` (`owner_id`,`user_id`,`owner_type`,`media_role`,`sync_version`);--> statement-breakpoint
+CREATE INDEX `media_files_by_user` ON `media_files` (`user_id`,`size_bytes`);--> statement-breakpoint
 CREATE INDEX `mocs_gallery` ON `mocs` (`visibility`,`published_at`,`id`);--> statement-breakpoint
+CREATE INDEX `abuse_reports_by_resolution` ON `abuse_reports` (`resolved_at`,`reported_at`);--> statement-breakpoint
 CREATE INDEX `sync_records_changes` ON `sync_records` (`user_id`,`record_type`,`sync_version`,`id`,`updated_at`,`deleted_at`,`content_bytes`);--> statement-breakpoint
 CREATE INDEX `wishlist_entries_user_item` ON `wishlist_entries` (`user_id`,`item_id`);
