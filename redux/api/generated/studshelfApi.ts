@@ -73,6 +73,74 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.passwordResetConfirmation,
       }),
     }),
+    searchCatalog: build.query<SearchCatalogApiResponse, SearchCatalogApiArg>({
+      query: (queryArg) => ({
+        url: `/catalog`,
+        params: {
+          cursor: queryArg.cursor,
+          q: queryArg.q,
+          type: queryArg["type"],
+          theme: queryArg.theme,
+          year: queryArg.year,
+          sort: queryArg.sort,
+        },
+      }),
+    }),
+    getCatalogFacets: build.query<
+      GetCatalogFacetsApiResponse,
+      GetCatalogFacetsApiArg
+    >({
+      query: () => ({ url: `/catalog/facets` }),
+    }),
+    listColors: build.query<ListColorsApiResponse, ListColorsApiArg>({
+      query: () => ({ url: `/colors` }),
+    }),
+    getSetIndex: build.query<GetSetIndexApiResponse, GetSetIndexApiArg>({
+      query: (queryArg) => ({
+        url: `/catalog/set-index`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getBagCode: build.query<GetBagCodeApiResponse, GetBagCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/catalog/bag/${encodeURIComponent(String(queryArg.code))}`,
+        params: {
+          currency: queryArg.currency,
+        },
+      }),
+    }),
+    listBagCodes: build.query<ListBagCodesApiResponse, ListBagCodesApiArg>({
+      query: (queryArg) => ({
+        url: `/catalog/bag-codes`,
+        params: {
+          currency: queryArg.currency,
+        },
+      }),
+    }),
+    getCatalogItem: build.query<
+      GetCatalogItemApiResponse,
+      GetCatalogItemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalog/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          currency: queryArg.currency,
+        },
+      }),
+    }),
+    listItemAppearances: build.query<
+      ListItemAppearancesApiResponse,
+      ListItemAppearancesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalog/${encodeURIComponent(String(queryArg.id))}/appearances`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
     listCurrencies: build.query<
       ListCurrenciesApiResponse,
       ListCurrenciesApiArg
@@ -138,6 +206,49 @@ export type ConfirmPasswordResetApiResponse =
   /** status 200 A new session; all others have ended */ AuthResponse;
 export type ConfirmPasswordResetApiArg = {
   passwordResetConfirmation: PasswordResetConfirmation;
+};
+export type SearchCatalogApiResponse =
+  /** status 200 A page of matching items */ CatalogPage;
+export type SearchCatalogApiArg = {
+  cursor?: string;
+  q?: string;
+  type?: ItemType;
+  theme?: string;
+  year?: string;
+  sort?: CatalogSort;
+};
+export type GetCatalogFacetsApiResponse =
+  /** status 200 Themes with item counts, and the year span */ CatalogFacets;
+export type GetCatalogFacetsApiArg = void;
+export type ListColorsApiResponse = /** status 200 All colors */ ColorList;
+export type ListColorsApiArg = void;
+export type GetSetIndexApiResponse =
+  /** status 200 A page of the index of all sets */ SetIndexPage;
+export type GetSetIndexApiArg = {
+  cursor?: string;
+};
+export type GetBagCodeApiResponse =
+  /** status 200 The item that has exactly this code */ BagCodeEntry;
+export type GetBagCodeApiArg = {
+  code: string;
+  currency?: DisplayCurrency;
+};
+export type ListBagCodesApiResponse =
+  /** status 200 Every code, by series and box number */ BagCodeTable;
+export type ListBagCodesApiArg = {
+  currency?: DisplayCurrency;
+};
+export type GetCatalogItemApiResponse =
+  /** status 200 The item with its contents and value ranges */ CatalogItem;
+export type GetCatalogItemApiArg = {
+  id: string;
+  currency?: DisplayCurrency;
+};
+export type ListItemAppearancesApiResponse =
+  /** status 200 Sets, newest first, and then minifigs */ AppearancePage;
+export type ListItemAppearancesApiArg = {
+  id: string;
+  cursor?: string;
 };
 export type ListCurrenciesApiResponse =
   /** status 200 The currencies that have rates */ CurrencyList;
@@ -265,12 +376,128 @@ export type PasswordResetConfirmation = {
   code: string;
   newPassword: string;
 };
+export type ItemType = "set" | "minifig" | "part";
+export type ItemSummary = {
+  id: string;
+  type: ItemType;
+  number: string;
+  name: string;
+  theme: string | null;
+  year: number | null;
+  pieces: number | null;
+  imageUrl: string | null;
+};
+export type CatalogPage = {
+  items: ItemSummary[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type CatalogSort = "relevance" | "newest" | "oldest" | "pieces" | "name";
+export type ThemeFacet = {
+  name: string;
+  itemCount: number;
+};
+export type CatalogFacets = {
+  themes: ThemeFacet[];
+  minYear: number | null;
+  maxYear: number | null;
+};
+export type Color = {
+  id: number;
+  name: string;
+  /** Six hexadecimal digits, without "#" */
+  rgb: string;
+  isTransparent: boolean;
+};
+export type ColorList = {
+  items: Color[];
+};
+export type SetIndexPage = {
+  ids: string[];
+  numbers: string[];
+  names: string[];
+  themes: (string | null)[];
+  years: (number | null)[];
+  pieceCounts: (number | null)[];
+  nextCursor: string | null;
+};
+export type Series = {
+  number: string;
+  name: string;
+};
+export type Grade = "used" | "new_sealed";
+export type ValueRange = {
+  grade: Grade;
+  /** 10th percentile; null below 5 samples */
+  low: string | null;
+  /** 90th percentile; null below 5 samples */
+  high: string | null;
+  /** low with four decimals */
+  unitLow: string | null;
+  /** high with four decimals */
+  unitHigh: string | null;
+  sampleSize: number;
+  windowDays: number;
+  sources: string[];
+  currency: DisplayCurrency;
+  /** Null before the first computation */
+  computedAt: string | null;
+};
+export type BagCodeEntry = {
+  code: string;
+  item: ItemSummary;
+  boxedSet: ItemSummary | (unknown | null);
+  series: Series;
+  isConfirmed: boolean;
+  valueRanges: ValueRange[];
+};
+export type BagCodeTable = {
+  items: BagCodeEntry[];
+};
+export type ColorVariant = {
+  colorId: number;
+  imageUrl: string | null;
+};
+export type ContentRow = {
+  item: ItemSummary;
+  colorId: number | null;
+  quantity: number;
+  isSpare: boolean;
+  imageUrl: string | null;
+};
+export type Appearance = {
+  item: ItemSummary;
+  quantity: number;
+};
+export type AppearancePage = {
+  items: Appearance[];
+  nextCursor: string | null;
+  totalCount: number;
+};
+export type CatalogItem = {
+  id: string;
+  type: ItemType;
+  number: string;
+  name: string;
+  theme: string | null;
+  year: number | null;
+  pieces: number | null;
+  imageUrl: string | null;
+  bagCodes: string[];
+  series: Series | (unknown | null);
+  /** A collectable figure's boxed sets, or a boxed set's figure */
+  counterparts: ItemSummary[];
+  /** The colors that a part is known in, most common first */
+  colorVariants: ColorVariant[];
+  contents: ContentRow[];
+  appearances: AppearancePage;
+  valueRanges: ValueRange[];
+};
 export type CurrencyList = {
   /** The currencies that prices can be converted from */
   currencies: string[];
   displayCurrencies: DisplayCurrency[];
 };
-export type Grade = "used" | "new_sealed";
 export type GradeRange = {
   grade: Grade;
   /** 10th percentile; null below 5 samples */
@@ -326,6 +553,22 @@ export const {
   useChangePasswordMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
+  useSearchCatalogQuery,
+  useLazySearchCatalogQuery,
+  useGetCatalogFacetsQuery,
+  useLazyGetCatalogFacetsQuery,
+  useListColorsQuery,
+  useLazyListColorsQuery,
+  useGetSetIndexQuery,
+  useLazyGetSetIndexQuery,
+  useGetBagCodeQuery,
+  useLazyGetBagCodeQuery,
+  useListBagCodesQuery,
+  useLazyListBagCodesQuery,
+  useGetCatalogItemQuery,
+  useLazyGetCatalogItemQuery,
+  useListItemAppearancesQuery,
+  useLazyListItemAppearancesQuery,
   useListCurrenciesQuery,
   useLazyListCurrenciesQuery,
   useGetValueHistoryQuery,

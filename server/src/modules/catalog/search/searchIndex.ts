@@ -75,7 +75,9 @@ export class SearchIndex {
     // Exact number, exact name, whole words, other matches.
     const tiers: [number[], number[], number[], number[]] = [[], [], [], []];
     let totalCount = 0;
-    for (const index of order) {
+    // An indexed loop, because iterating with for-of takes ten times as long here.
+    for (let position = 0; position < order.length; position += 1) {
+      const index = order[position] ?? 0;
       const mask = masks[index] ?? 0;
       if ((mask & allTermsMask) === allTermsMask && passesFilters(index)) {
         const hasWholeWords = isRanked && (mask & wholeWordsMask) === wholeWordsMask;

@@ -9,6 +9,7 @@ export const MAX_TERM_COUNT = 15;
 const WHOLE_WORD_SHIFT = MAX_TERM_COUNT;
 
 const MAX_JOINED_TERM_COUNT = 4;
+const UNFINISHED_TERM_PATTERN = /^(.{1,2}|.*\dx)$/;
 /** A similar word is searched too when it is this many times as frequent as the typed one. */
 const CORRECTION_FREQUENCY_RATIO = 10;
 const MAX_MISSPELLING_FREQUENCY = 20;
@@ -58,6 +59,7 @@ export class TermMatcher {
       }
       this.markCorrections(term, 1 << startIndex);
     });
+    this.markUnfinishedTerm(terms);
     const allTermsMask = (1 << terms.length) - 1;
     return { masks: this.masks, allTermsMask, wholeWordsMask: allTermsMask << WHOLE_WORD_SHIFT };
   }
@@ -72,6 +74,15 @@ export class TermMatcher {
     this.markDocuments(this.numbers.findExact(number), wholeWordMask);
     this.markDocuments(this.words.findByPrefix(word), termsMask);
     this.markDocuments(this.numbers.findByPrefix(number), termsMask);
+  }
+
+  /** A last term such as "w" or "2x" is still being typed, so its prefix matches rank as words. */
+  private markUnfinishedTerm(terms: readonly string[]): void {
+    const lastTerm = terms.at(-1) ?? '';
+    if (UNFINISHED_TERM_PATTERN.test(lastTerm)) {
+      const wholeWordMask = 1 << (terms.length - 1 + WHOLE_WORD_SHIFT);
+      this.markDocuments(this.words.findByPrefix(lastTerm), wholeWordMask);
+    }
   }
 
   /** A rare term can be an unfinished compound ("starw") or a misspelling ("millenium"). */
@@ -94,7 +105,8 @@ export class TermMatcher {
 
   private markDocuments(postings: Uint32Array, mask: number): void {
     const { masks } = this;
-    for (const documentIndex of postings) {
+    for (let position = 0; position < postings.length; position += 1) {
+      const documentIndex = postings[position] ?? 0;
       masks[documentIndex] = (masks[documentIndex] ?? 0) | mask;
     }
   }
@@ -112,8 +124,9 @@ function listCompounds(words: readonly string[]): string[] {
   });
 }
 
-function listNumberTokens({ item }: SearchDocument): string[] {
-  const numbers =
-    item.type === 'set' ? [item.number, getBaseSetNumber(item.number)] : [item.number];
-  return numbers.map((number) => tokenize(number).join('-'));
+/** People leave out a set's variant suffix. "R2D2-1" without it is a name, not a number. */
+function listNumberTokens({ item: { type, number } }: SearchDocument): string[] {
+  const hasBaseNumber = type === 'set' && /^\d/.test(number);
+  const numbers = hasBaseNumber ? [number, getBaseSetNumber(number)] : [number];
+  return numbers.map((text) => tokenize(text).join('-'));
 }
