@@ -446,7 +446,16 @@ export type ValueRange = {
 export type BagCodeEntry = {
   code: string;
   item: ItemSummary;
-  boxedSet: ItemSummary | (unknown | null);
+  boxedSet: {
+    id: string;
+    type: ItemType;
+    number: string;
+    name: string;
+    theme: string | null;
+    year: number | null;
+    pieces: number | null;
+    imageUrl: string | null;
+  } | null;
   series: Series;
   isConfirmed: boolean;
   valueRanges: ValueRange[];
@@ -484,7 +493,10 @@ export type CatalogItem = {
   pieces: number | null;
   imageUrl: string | null;
   bagCodes: string[];
-  series: Series | (unknown | null);
+  series: {
+    number: string;
+    name: string;
+  } | null;
   /** A collectable figure's boxed sets, or a boxed set's figure */
   counterparts: ItemSummary[];
   /** The colors that a part is known in, most common first */

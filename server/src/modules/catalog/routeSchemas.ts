@@ -58,7 +58,7 @@ export const catalogItemSchema = z
   .object({
     ...itemSummarySchema.shape,
     bagCodes: z.array(z.string()),
-    series: z.union([seriesSchema, z.null()]),
+    series: z.object(seriesSchema.shape).nullable(),
     counterparts: z.array(itemSummarySchema).openapi({
       description: "A collectable figure's boxed sets, or a boxed set's figure",
     }),

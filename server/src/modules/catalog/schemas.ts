@@ -36,7 +36,7 @@ export const bagCodeSchema = z.object({
   code: z.string(),
   item: itemSummarySchema,
   /** The set that holds `item`; null when `item` is that set, as for a vehicle. */
-  boxedSet: z.union([itemSummarySchema, z.null()]),
+  boxedSet: z.object(itemSummarySchema.shape).nullable(),
   series: seriesSchema,
   isConfirmed: z.boolean(),
 });
