@@ -21,7 +21,9 @@ export interface FileDraft extends FileDraftOptions {
   remainingCount: number;
   isDirty: boolean;
   changes: FileChanges;
-  addFiles(pickedFiles: PickedFile[]): void;
+  /** True while picked photos are being resized. A save at that time would leave them out. */
+  isPreparing: boolean;
+  addFiles(preparedFiles: Promise<PickedFile[]>): Promise<void>;
   removeFile(storageKey: string): void;
   moveFile(storageKey: string, toIndex: number): void;
 }
@@ -51,6 +53,7 @@ export function useFileDraft({ ownerType, ownerId, mediaRole }: FileDraftOptions
   const [pickedFiles, setPickedFiles] = useState<AddedFile[]>([]);
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const [chosenOrder, setChosenOrder] = useState<string[]>([]);
+  const [isPreparing, setIsPreparing] = useState(false);
 
   const { files, changes, isDirty } = useMemo(() => {
     const savedIds = listIds(savedFiles);
@@ -69,7 +72,9 @@ export function useFileDraft({ ownerType, ownerId, mediaRole }: FileDraftOptions
   }, [savedFiles, pickedFiles, removedIds, chosenOrder, mediaRole]);
   const remainingCount = Math.max(0, MAX_FILE_COUNTS[mediaRole] - files.length);
 
-  function addFiles(newFiles: PickedFile[]) {
+  async function addFiles(preparedFiles: Promise<PickedFile[]>) {
+    setIsPreparing(true);
+    const newFiles = await preparedFiles.finally(() => setIsPreparing(false));
     const addedFiles = newFiles
       .slice(0, remainingCount)
       .map((file) => ({ ...file, id: uuidGenerator.generateUuid() }));
@@ -94,7 +99,8 @@ export function useFileDraft({ ownerType, ownerId, mediaRole }: FileDraftOptions
     mediaRole,
     files,
     remainingCount,
-    isDirty,
+    isDirty: isDirty || isPreparing,
+    isPreparing,
     changes,
     addFiles,
     removeFile,

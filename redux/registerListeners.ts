@@ -1,10 +1,12 @@
 import { registerApiListeners } from '@/redux/api/registerApiListeners';
 import { registerPreferencesListeners } from '@/redux/preferences/registerPreferencesListeners';
 import { registerSessionListeners } from '@/redux/session/registerSessionListeners';
+import { registerSyncListeners } from '@/redux/sync/registerSyncListeners';
 import type { AppStartListening } from '@/redux/types';
 
 export function registerListeners(startListening: AppStartListening): void {
   registerApiListeners(startListening);
   registerPreferencesListeners(startListening);
   registerSessionListeners(startListening);
+  registerSyncListeners(startListening);
 }

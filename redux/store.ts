@@ -14,6 +14,7 @@ export function createStore(services: Services): AppStore {
   const extra: ThunkExtra = {
     services,
     responseCache: createResponseCache(services.keyValueStorage),
+    syncSessionRef: { current: null },
     httpClient: createHttpClient({
       baseUrl: services.apiBaseUrl,
       getToken: () => selectToken(store.getState()),

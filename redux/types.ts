@@ -9,12 +9,14 @@ import type { AxiosInstance } from 'axios';
 
 import type { ResponseCache } from '@/lib/storage/responseCache';
 import type { rootReducer } from '@/redux/rootReducer';
+import type { SyncSessionRef } from '@/redux/sync/syncSession';
 import type { Services } from '@/types/services';
 
 export interface ThunkExtra {
   services: Services;
   httpClient: AxiosInstance;
   responseCache: ResponseCache;
+  syncSessionRef: SyncSessionRef;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

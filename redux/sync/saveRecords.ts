@@ -48,7 +48,7 @@ function toPendingEntries<T extends RecordType>(
 }
 
 /** Resolves once storage has every record. If it rejects, nothing was saved. */
-function saveRecords<T extends RecordType, Draft extends { id?: string }>(
+function saveRecords<T extends RecordType, Draft extends Partial<RecordHeader>>(
   recordType: T,
   buildRecord: RecordBuilder<T, Draft>,
   drafts: Draft[],
@@ -66,7 +66,8 @@ function saveRecords<T extends RecordType, Draft extends { id?: string }>(
       const entry: RecordEntry<T> | undefined = session.getState().records[recordType][id];
       const stored = getLiveRecord<RecordsByType[T]>(entry);
       const updatedAt = createNextTimestamp(session, entry);
-      const header = { id, updatedAt, createdAt: stored?.createdAt ?? updatedAt, deletedAt: null };
+      const createdAt = stored?.createdAt ?? draft.createdAt ?? updatedAt;
+      const header = { id, createdAt, updatedAt, deletedAt: null };
       const record = buildRecord(omitBy(draft, isUndefined) as Draft, header, stored);
       return index === 0 ? { ...record, ...fileOrders } : record;
     };
