@@ -1,6 +1,11 @@
 import type { Dependencies } from '../../dependencies';
-import { createRouter, type Router } from '../../http/router';
+import type { Router } from '../../http/router';
+import { createSyncRoutes } from '../sync/createSyncRoutes';
+import { copyDefinition } from './copyDefinition';
 
-export function createCopyRoutes(_dependencies: Dependencies): Router {
-  return createRouter();
+export function createCopyRoutes(dependencies: Dependencies): Router {
+  return createSyncRoutes(dependencies, copyDefinition, {
+    path: '/copies',
+    collectionName: 'Copies',
+  });
 }

@@ -12,8 +12,8 @@ import {
 } from 'drizzle-orm/mysql-core';
 
 import { instant, uuid } from '../../db/columns';
+import { jsonText } from '../../db/jsonText';
 import { users } from '../auth/tables';
-import { jsonList } from '../sync/columns';
 import { MAX_LOCATION_LENGTH, MAX_MISSING_PARTS_NOTE_LENGTH, MAX_NOTES_LENGTH } from './limits';
 
 export const BOX_CONDITIONS = ['none', 'poor', 'fair', 'good', 'mint'] as const;
@@ -43,7 +43,7 @@ export const copies = mysqlTable(
     instructionsPresent: boolean(),
     completeness: mysqlEnum(COMPLETENESS_VALUES).notNull(),
     missingPartsNote: varchar({ length: MAX_MISSING_PARTS_NOTE_LENGTH }),
-    missingParts: jsonList<MissingPart>().notNull(),
+    missingParts: jsonText<MissingPart[]>().notNull(),
     wearGrade: tinyint(),
     yellowing: boolean(),
     stickersApplied: boolean(),
@@ -57,7 +57,7 @@ export const copies = mysqlTable(
     salePrice: money(),
     saleCurrency: char({ length: 3 }),
     isSaleShared: boolean().notNull(),
-    photoIds: jsonList<string>().notNull(),
+    photoIds: jsonText<string[]>().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,6 +1,8 @@
 import type { Dependencies } from '../../dependencies';
-import { createRouter, type Router } from '../../http/router';
+import type { Router } from '../../http/router';
+import { createSyncRoutes } from '../sync/createSyncRoutes';
+import { mocDefinition } from './mocDefinition';
 
-export function createMocRoutes(_dependencies: Dependencies): Router {
-  return createRouter();
+export function createMocRoutes(dependencies: Dependencies): Router {
+  return createSyncRoutes(dependencies, mocDefinition, { path: '/mocs', collectionName: 'Mocs' });
 }

@@ -1,8 +1,8 @@
 import { index, int, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
 
 import { instant, uuid } from '../../db/columns';
+import { jsonText } from '../../db/jsonText';
 import { users } from '../auth/tables';
-import { jsonList } from '../sync/columns';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './limits';
 
 export const VISIBILITIES = ['private', 'published'] as const;
@@ -28,9 +28,9 @@ export const mocs = mysqlTable(
     publishedAt: instant(),
     /** The sum of the quantities in `parts`. */
     partCount: int().notNull(),
-    parts: jsonList<StoredMocPart>().notNull(),
-    photoIds: jsonList<string>().notNull(),
-    instructionIds: jsonList<string>().notNull(),
+    parts: jsonText<StoredMocPart[]>().notNull(),
+    photoIds: jsonText<string[]>().notNull(),
+    instructionIds: jsonText<string[]>().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [index('mocs_gallery').on(table.visibility, table.publishedAt, table.id)],

@@ -4,10 +4,10 @@ import { and, count, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
+import { upsertRows } from '../../db/upsertRows';
 import { ApiError } from '../../http/ApiError';
 import { users } from '../auth/tables';
 import { syncEpochs, syncRecords, type RecordType, type SyncRecord } from './tables';
-import { upsertRows } from './upsertRows';
 
 const EPOCH_ROW_ID = 1;
 

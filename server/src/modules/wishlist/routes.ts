@@ -1,6 +1,11 @@
 import type { Dependencies } from '../../dependencies';
-import { createRouter, type Router } from '../../http/router';
+import type { Router } from '../../http/router';
+import { createSyncRoutes } from '../sync/createSyncRoutes';
+import { wishlistDefinition } from './wishlistDefinition';
 
-export function createWishlistRoutes(_dependencies: Dependencies): Router {
-  return createRouter();
+export function createWishlistRoutes(dependencies: Dependencies): Router {
+  return createSyncRoutes(dependencies, wishlistDefinition, {
+    path: '/wishlist',
+    collectionName: 'Wishlist',
+  });
 }
