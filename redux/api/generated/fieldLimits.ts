@@ -55,5 +55,131 @@ export const FIELD_LIMITS = {
       "minLength": 8,
       "maxLength": 128
     }
+  },
+  "Copy": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 999999
+    },
+    "missingPartsNote": {
+      "maxLength": 1000
+    },
+    "missingParts": {
+      "maxItems": 2500
+    },
+    "wearGrade": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "notes": {
+      "maxLength": 2000
+    },
+    "photoIds": {
+      "maxItems": 20
+    }
+  },
+  "MissingPart": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 999999
+    }
+  },
+  "PushCopiesRequest": {
+    "records": {
+      "maxItems": 200
+    }
+  },
+  "CopyInput": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 999999
+    },
+    "missingPartsNote": {
+      "maxLength": 1000
+    },
+    "missingParts": {
+      "maxItems": 2500
+    },
+    "wearGrade": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "notes": {
+      "maxLength": 2000
+    },
+    "photoIds": {
+      "maxItems": 20
+    }
+  },
+  "WishlistEntry": {
+    "notes": {
+      "maxLength": 2000
+    }
+  },
+  "PushWishlistRequest": {
+    "records": {
+      "maxItems": 200
+    }
+  },
+  "WishlistEntryInput": {
+    "notes": {
+      "maxLength": 2000
+    }
+  },
+  "Moc": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 4000
+    },
+    "photoIds": {
+      "maxItems": 20
+    },
+    "instructionIds": {
+      "maxItems": 100
+    }
+  },
+  "MocPart": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 9999
+    }
+  },
+  "PushMocsRequest": {
+    "records": {
+      "maxItems": 200
+    }
+  },
+  "MocInput": {
+    "title": {
+      "minLength": 1,
+      "maxLength": 80
+    },
+    "description": {
+      "maxLength": 4000
+    },
+    "parts": {
+      "maxItems": 5000
+    },
+    "photoIds": {
+      "maxItems": 20
+    },
+    "instructionIds": {
+      "maxItems": 100
+    }
+  },
+  "MocPartInput": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 9999
+    }
   }
 } as const;

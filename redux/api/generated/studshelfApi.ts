@@ -166,6 +166,64 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    pullCopies: build.query<PullCopiesApiResponse, PullCopiesApiArg>({
+      query: (queryArg) => ({
+        url: `/copies`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    pushCopies: build.mutation<PushCopiesApiResponse, PushCopiesApiArg>({
+      query: (queryArg) => ({
+        url: `/copies`,
+        method: "PUT",
+        body: queryArg.pushCopiesRequest,
+      }),
+    }),
+    pullWishlist: build.query<PullWishlistApiResponse, PullWishlistApiArg>({
+      query: (queryArg) => ({
+        url: `/wishlist`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    pushWishlist: build.mutation<PushWishlistApiResponse, PushWishlistApiArg>({
+      query: (queryArg) => ({
+        url: `/wishlist`,
+        method: "PUT",
+        body: queryArg.pushWishlistRequest,
+      }),
+    }),
+    pullMocs: build.query<PullMocsApiResponse, PullMocsApiArg>({
+      query: (queryArg) => ({
+        url: `/mocs`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    pushMocs: build.mutation<PushMocsApiResponse, PushMocsApiArg>({
+      query: (queryArg) => ({
+        url: `/mocs`,
+        method: "PUT",
+        body: queryArg.pushMocsRequest,
+      }),
+    }),
+    getPartCoverage: build.query<
+      GetPartCoverageApiResponse,
+      GetPartCoverageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/part-coverage`,
+        params: {
+          mocId: queryArg.mocId,
+          setId: queryArg.setId,
+          colorMatch: queryArg.colorMatch,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -263,6 +321,43 @@ export type GetValuationApiResponse =
   /** status 200 The ranges of the user's items, and converted prices */ Valuation;
 export type GetValuationApiArg = {
   currency?: DisplayCurrency;
+};
+export type PullCopiesApiResponse =
+  /** status 200 The changes since the cursor */ PullCopiesResponse;
+export type PullCopiesApiArg = {
+  cursor?: string;
+};
+export type PushCopiesApiResponse =
+  /** status 200 One result for each record */ PushCopiesResponse;
+export type PushCopiesApiArg = {
+  pushCopiesRequest: PushCopiesRequest;
+};
+export type PullWishlistApiResponse =
+  /** status 200 The changes since the cursor */ PullWishlistResponse;
+export type PullWishlistApiArg = {
+  cursor?: string;
+};
+export type PushWishlistApiResponse =
+  /** status 200 One result for each record */ PushWishlistResponse;
+export type PushWishlistApiArg = {
+  pushWishlistRequest: PushWishlistRequest;
+};
+export type PullMocsApiResponse =
+  /** status 200 The changes since the cursor */ PullMocsResponse;
+export type PullMocsApiArg = {
+  cursor?: string;
+};
+export type PushMocsApiResponse =
+  /** status 200 One result for each record */ PushMocsResponse;
+export type PushMocsApiArg = {
+  pushMocsRequest: PushMocsRequest;
+};
+export type GetPartCoverageApiResponse =
+  /** status 200 How many of the parts the user owns */ PartCoverage;
+export type GetPartCoverageApiArg = {
+  mocId?: string;
+  setId?: string;
+  colorMatch?: "exact" | "any";
 };
 export type ErrorCode =
   | "invalid_request"
@@ -552,6 +647,217 @@ export type Valuation = {
   /** Each distinct purchase or sale price in another currency that has a rate */
   convertedPrices: ConvertedPrice[];
 };
+export type MissingPart = {
+  itemId: string;
+  colorId: number | null;
+  quantity: number;
+};
+export type MediaFile = {
+  id: string;
+  storageKey: string;
+  kind: "image" | "pdf";
+  sizeBytes: number;
+  width: number | null;
+  height: number | null;
+};
+export type Copy = {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: null;
+  itemId: string;
+  colorId: number | null;
+  quantity: number;
+  sealed: boolean;
+  boxCondition: ("none" | "poor" | "fair" | "good" | "mint" | null) | null;
+  instructionsPresent: boolean | null;
+  completeness: "complete" | "incomplete" | "unknown";
+  missingPartsNote: string | null;
+  missingParts: MissingPart[];
+  wearGrade: number | null;
+  yellowing: boolean | null;
+  stickersApplied: boolean | null;
+  isKeptBuilt: boolean;
+  purchasePrice: string | null;
+  purchaseCurrency: string | null;
+  purchaseDate: string | null;
+  location: string | null;
+  notes: string;
+  soldAt: string | null;
+  salePrice: string | null;
+  saleCurrency: string | null;
+  isSaleShared: boolean;
+  photoIds: string[];
+  item: ItemSummary;
+  missingPartItems: ItemSummary[];
+  photos: MediaFile[];
+};
+export type Tombstone = {
+  id: string;
+  updatedAt: string;
+  deletedAt: string;
+};
+export type PullCopiesResponse = {
+  records: (Copy | Tombstone)[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: string;
+};
+export type RecordError = {
+  code: ErrorCode;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type PushCopiesResponse = {
+  results: {
+    id: string;
+    status: "applied" | "superseded" | "rejected";
+    record?: Copy | Tombstone;
+    error?: RecordError;
+  }[];
+  serverTime: string;
+};
+export type CopyInput = {
+  id: string;
+  updatedAt: string;
+  deletedAt?: string | null;
+  createdAt?: string;
+  itemId?: string;
+  colorId?: number | null;
+  quantity?: number;
+  sealed?: boolean;
+  boxCondition?: ("none" | "poor" | "fair" | "good" | "mint" | null) | null;
+  instructionsPresent?: boolean | null;
+  completeness?: "complete" | "incomplete" | "unknown";
+  missingPartsNote?: string | null;
+  missingParts?: MissingPart[];
+  wearGrade?: number | null;
+  yellowing?: boolean | null;
+  stickersApplied?: boolean | null;
+  isKeptBuilt?: boolean;
+  purchasePrice?: string | null;
+  purchaseCurrency?: string | null;
+  purchaseDate?: string | null;
+  location?: string | null;
+  notes?: string;
+  soldAt?: string | null;
+  salePrice?: string | null;
+  saleCurrency?: string | null;
+  isSaleShared?: boolean;
+  photoIds?: string[];
+};
+export type PushCopiesRequest = {
+  records: CopyInput[];
+};
+export type WishlistEntry = {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: null;
+  itemId: string;
+  notes: string;
+  item: ItemSummary;
+};
+export type PullWishlistResponse = {
+  records: (WishlistEntry | Tombstone)[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: string;
+};
+export type PushWishlistResponse = {
+  results: {
+    id: string;
+    status: "applied" | "superseded" | "rejected";
+    record?: WishlistEntry | Tombstone;
+    error?: RecordError;
+  }[];
+  serverTime: string;
+};
+export type WishlistEntryInput = {
+  id: string;
+  updatedAt: string;
+  deletedAt?: string | null;
+  createdAt?: string;
+  itemId?: string;
+  notes?: string;
+};
+export type PushWishlistRequest = {
+  records: WishlistEntryInput[];
+};
+export type MocPart = {
+  partItemId: string;
+  colorId: number;
+  quantity: number;
+  item: ItemSummary;
+};
+export type Moc = {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: null;
+  title: string;
+  description: string;
+  visibility: "private" | "published";
+  visibilityUpdatedAt: string;
+  parts: MocPart[];
+  photoIds: string[];
+  instructionIds: string[];
+  publishedAt: string | null;
+  takenDownAt: string | null;
+  photos: MediaFile[];
+  instructions: MediaFile[];
+};
+export type PullMocsResponse = {
+  records: (Moc | Tombstone)[];
+  cursor: string;
+  hasMore: boolean;
+  serverTime: string;
+};
+export type PushMocsResponse = {
+  results: {
+    id: string;
+    status: "applied" | "superseded" | "rejected";
+    record?: Moc | Tombstone;
+    error?: RecordError;
+  }[];
+  serverTime: string;
+};
+export type MocPartInput = {
+  partItemId: string;
+  colorId: number;
+  quantity: number;
+};
+export type MocInput = {
+  id: string;
+  updatedAt: string;
+  deletedAt?: string | null;
+  createdAt?: string;
+  title?: string;
+  description?: string;
+  visibility?: "private" | "published";
+  visibilityUpdatedAt?: string;
+  parts?: MocPartInput[];
+  photoIds?: string[];
+  instructionIds?: string[];
+};
+export type PushMocsRequest = {
+  records: MocInput[];
+};
+export type PartCoverageRow = {
+  item: ItemSummary;
+  colorId: number;
+  requiredQuantity: number;
+  /** At most requiredQuantity */
+  ownedQuantity: number;
+  missingQuantity: number;
+};
+export type PartCoverage = {
+  requiredQuantity: number;
+  ownedQuantity: number;
+  parts: PartCoverageRow[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -587,4 +893,15 @@ export const {
   useLazyGetValueHistoryQuery,
   useGetValuationQuery,
   useLazyGetValuationQuery,
+  usePullCopiesQuery,
+  useLazyPullCopiesQuery,
+  usePushCopiesMutation,
+  usePullWishlistQuery,
+  useLazyPullWishlistQuery,
+  usePushWishlistMutation,
+  usePullMocsQuery,
+  useLazyPullMocsQuery,
+  usePushMocsMutation,
+  useGetPartCoverageQuery,
+  useLazyGetPartCoverageQuery,
 } = injectedRtkApi;

@@ -1,10 +1,7 @@
-import { and, eq, inArray, type Column } from 'drizzle-orm';
-import type { MySqlTable } from 'drizzle-orm/mysql-core';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database';
-import type { ContentRow } from './recordDefinition';
-
-type ContentTable<Row> = MySqlTable & { id: Column; userId: Column; $inferSelect: Row };
+import type { ContentRow, ContentTable } from './recordDefinition';
 
 function isOwnedRow(table: ContentTable<unknown>, userId: string, ids: string[]) {
   return and(eq(table.userId, userId), inArray(table.id, ids));

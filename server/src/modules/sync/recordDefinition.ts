@@ -1,4 +1,5 @@
-import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import type { Column } from 'drizzle-orm';
+import type { MySqlTable } from 'drizzle-orm/mysql-core';
 import type { z } from 'zod';
 
 import type { QueryExecutor, Transaction } from '../../db/database';
@@ -14,11 +15,9 @@ export interface RecordContext {
 }
 
 /** The columns that every content table has. */
-export interface ContentRow {
-  id: string;
-  userId: string;
-  createdAt: Date;
-}
+export type ContentRow = { id: string; userId: string; createdAt: Date };
+
+export type ContentTable<Row> = MySqlTable & { id: Column; userId: Column; $inferSelect: Row };
 
 export interface RecordWrite<Input, Row> {
   input: Input;
@@ -33,7 +32,7 @@ export interface RecordWrite<Input, Row> {
 /** What the synchronization needs to know about one record type. */
 export interface RecordDefinition<Input extends WriteHeader, Row extends ContentRow, Body> {
   recordType: RecordType;
-  table: MySqlTable & { id: MySqlColumn; userId: MySqlColumn; $inferSelect: Row };
+  table: ContentTable<Row>;
   maxRecordCount: number;
   inputSchema: z.ZodType<Input>;
   recordSchema: z.ZodType<Body & RecordHeader>;
