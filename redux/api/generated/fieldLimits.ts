@@ -181,5 +181,52 @@ export const FIELD_LIMITS = {
       "minimum": 1,
       "maximum": 9999
     }
+  },
+  "ImportRow": {
+    "missingPartsNote": {
+      "maxLength": 1000
+    },
+    "missingParts": {
+      "maxItems": 2500
+    },
+    "wearGrade": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "notes": {
+      "maxLength": 2000
+    }
+  },
+  "ImportRowError": {
+    "missingPartsNote": {
+      "maxLength": 1000
+    },
+    "missingParts": {
+      "maxItems": 2500
+    },
+    "wearGrade": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "location": {
+      "maxLength": 200
+    },
+    "notes": {
+      "maxLength": 2000
+    }
+  },
+  "PartsExportRequest": {
+    "parts": {
+      "maxItems": 20000
+    }
+  },
+  "ExportedPart": {
+    "quantity": {
+      "minimum": 1,
+      "maximum": 1000000
+    }
   }
 } as const;

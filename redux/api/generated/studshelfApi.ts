@@ -224,6 +224,42 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    previewCollectionImport: build.mutation<
+      PreviewCollectionImportApiResponse,
+      PreviewCollectionImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/collection`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    previewPartsImport: build.mutation<
+      PreviewPartsImportApiResponse,
+      PreviewPartsImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/parts`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    exportCollection: build.query<
+      ExportCollectionApiResponse,
+      ExportCollectionApiArg
+    >({
+      query: () => ({ url: `/exports/collection.csv` }),
+    }),
+    exportParts: build.mutation<ExportPartsApiResponse, ExportPartsApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/parts`,
+        method: "POST",
+        body: queryArg.partsExportRequest,
+        params: {
+          format: queryArg.format,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -358,6 +394,43 @@ export type GetPartCoverageApiArg = {
   mocId?: string;
   setId?: string;
   colorMatch?: "exact" | "any";
+};
+export type PreviewCollectionImportApiResponse =
+  /** status 200 What the file lists. Nothing is stored */ ImportPreview;
+export type PreviewCollectionImportApiArg = {
+  body: {
+    worksheet?: string;
+    dateOrder?: "day_first" | "month_first";
+    decimalSeparator?: "." | ",";
+    currency?: string;
+    newCondition?: "opened" | "sealed";
+    priceBasis?: "per_item" | "total";
+    listedPrice?: "asking" | "paid";
+    file: Blob;
+  };
+};
+export type PreviewPartsImportApiResponse =
+  /** status 200 What the file lists. Nothing is stored */ ImportPreview;
+export type PreviewPartsImportApiArg = {
+  body: {
+    worksheet?: string;
+    dateOrder?: "day_first" | "month_first";
+    decimalSeparator?: "." | ",";
+    currency?: string;
+    newCondition?: "opened" | "sealed";
+    priceBasis?: "per_item" | "total";
+    listedPrice?: "asking" | "paid";
+    file: Blob;
+  };
+};
+export type ExportCollectionApiResponse =
+  /** status 200 Every field of every copy */ string;
+export type ExportCollectionApiArg = void;
+export type ExportPartsApiResponse =
+  /** status 200 The parts list in the numbers of the chosen site */ string;
+export type ExportPartsApiArg = {
+  format: PartsExportFormat;
+  partsExportRequest: PartsExportRequest;
 };
 export type ErrorCode =
   | "invalid_request"
@@ -858,6 +931,131 @@ export type PartCoverage = {
   ownedQuantity: number;
   parts: PartCoverageRow[];
 };
+export type ImportFormat =
+  | "studshelf_csv"
+  | "brickset_sets"
+  | "brickset_minifigs"
+  | "brickeconomy"
+  | "rebrickable_sets"
+  | "rebrickable_parts"
+  | "studio_parts"
+  | "bricklink_xml"
+  | "brickstore"
+  | "ldraw"
+  | "spreadsheet"
+  | "number_list";
+export type ImportRow = {
+  sealed?: boolean;
+  boxCondition?: ("none" | "poor" | "fair" | "good" | "mint" | null) | null;
+  instructionsPresent?: boolean | null;
+  completeness?: "complete" | "incomplete" | "unknown";
+  missingPartsNote?: string | null;
+  missingParts?: MissingPart[];
+  wearGrade?: number | null;
+  yellowing?: boolean | null;
+  stickersApplied?: boolean | null;
+  isKeptBuilt?: boolean;
+  purchasePrice?: string | null;
+  purchaseCurrency?: string | null;
+  purchaseDate?: string | null;
+  location?: string | null;
+  notes?: string;
+  soldAt?: string | null;
+  salePrice?: string | null;
+  saleCurrency?: string | null;
+  isSaleShared?: boolean;
+  createdAt?: string;
+  lineNumber: number;
+  colorId: number | null;
+  isWishlist: boolean;
+  item: ItemSummary;
+  quantity: number;
+};
+export type ImportRowErrorCode =
+  | "unknown_item"
+  | "ambiguous_item"
+  | "missing_number"
+  | "unsupported_item_type"
+  | "unknown_color"
+  | "invalid_quantity"
+  | "zero_quantity"
+  | "spare_part"
+  | "invalid_price"
+  | "invalid_date"
+  | "text_too_long"
+  | "missing_sale_date";
+export type ImportRowError = {
+  sealed?: boolean;
+  boxCondition?: ("none" | "poor" | "fair" | "good" | "mint" | null) | null;
+  instructionsPresent?: boolean | null;
+  completeness?: "complete" | "incomplete" | "unknown";
+  missingPartsNote?: string | null;
+  missingParts?: MissingPart[];
+  wearGrade?: number | null;
+  yellowing?: boolean | null;
+  stickersApplied?: boolean | null;
+  isKeptBuilt?: boolean;
+  purchasePrice?: string | null;
+  purchaseCurrency?: string | null;
+  purchaseDate?: string | null;
+  location?: string | null;
+  notes?: string;
+  soldAt?: string | null;
+  salePrice?: string | null;
+  saleCurrency?: string | null;
+  isSaleShared?: boolean;
+  createdAt?: string;
+  lineNumber: number;
+  colorId: number | null;
+  isWishlist: boolean;
+  code: ImportRowErrorCode;
+  /** The row as a CSV line below headerText */
+  rawText: string;
+  number: string;
+  name: string;
+  /** The types that fit the row */
+  itemTypes: ItemType[];
+  quantity: number | null;
+  suggestions: ItemSummary[];
+};
+export type ImportQuestion = {
+  /** To answer, send the file again with one of the options in this field */
+  field:
+    | "worksheet"
+    | "dateOrder"
+    | "decimalSeparator"
+    | "currency"
+    | "newCondition"
+    | "priceBasis"
+    | "listedPrice";
+  options: string[];
+  /** The answer or the default. While null, rows lack the values in question */
+  selectedOption: string | null;
+  lineNumber: number | null;
+  exampleText: string | null;
+};
+export type ImportPreview = {
+  format: ImportFormat;
+  rows: ImportRow[];
+  rowErrors: ImportRowError[];
+  questions: ImportQuestion[];
+  headerText: string;
+  unusedColumns: string[];
+  /** Rows that list nothing: totals, and items that are neither owned nor wanted */
+  ignoredRowCount: number;
+  /** How many copies one account can hold */
+  maxCopyCount: number;
+};
+export type PartsExportFormat = "bricklink-xml" | "rebrickable-csv";
+export type ExportedPart = {
+  /** A part, or a minifig or set that is missing */
+  partItemId: string;
+  colorId: number | null;
+  quantity: number;
+};
+export type PartsExportRequest = {
+  parts: ExportedPart[];
+};
 export const {
   useGetHealthQuery,
   useLazyGetHealthQuery,
@@ -904,4 +1102,9 @@ export const {
   usePushMocsMutation,
   useGetPartCoverageQuery,
   useLazyGetPartCoverageQuery,
+  usePreviewCollectionImportMutation,
+  usePreviewPartsImportMutation,
+  useExportCollectionQuery,
+  useLazyExportCollectionQuery,
+  useExportPartsMutation,
 } = injectedRtkApi;

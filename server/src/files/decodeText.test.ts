@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { decodeText } from './decodeText.js';
+import { decodeText } from './decodeText';
 
 it.each([
   ['UTF-8', Buffer.from('Küche €')],

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { findCsvTable } from './findCsvTable.js';
-import { findColumns, getCell } from './table.js';
+import { findCsvTable } from './findCsvTable';
+import { findColumns, getCell } from './table';
 
 const COLUMN_NAMES = { number: ['set number'], price: ['price'] };
 

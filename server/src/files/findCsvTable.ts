@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { createLineCounter } from './createLineCounter.js';
-import { isEmptyRow, MAX_HEADER_SEARCH_LINES } from './table.js';
-import type { HeaderPredicate, Table, TableRow } from './table.js';
+import { createLineCounter } from './createLineCounter';
+import { isEmptyRow, MAX_HEADER_SEARCH_LINES } from './table';
+import type { HeaderPredicate, Table, TableRow } from './table';
 
 const MAX_HEADER_LENGTH = 10_000;
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { detectDateOrder, parseDate } from './parseDate.js';
+import { detectDateOrder, parseDate } from './parseDate';
 
 describe('parseDate', () => {
   it.each([

@@ -1,13 +1,13 @@
 import { isExists } from 'date-fns/isExists';
 
-import { detectConvention } from './parseResult.js';
-import type { ParseResult } from './parseResult.js';
+import { detectConvention } from './parseResult';
+import type { ParseResult } from './parseResult';
 
 export type DateOrder = 'day_first' | 'month_first';
 
 const MAX_DATE_LENGTH = 60;
-const MIN_YEAR = 1900;
-const MAX_YEAR = 2200;
+// MySQL's DATE starts at this year.
+const MIN_YEAR = 1000;
 // The first sets date from 1949, so "49" is 1949 and "48" is 2048.
 const FIRST_TWO_DIGIT_YEAR_OF_1900S = 49;
 
@@ -28,7 +28,7 @@ const MONTH_NAMES = [
 
 const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?$/;
-const COMPACT = /^(\d{4})(\d{2})(\d{2})$/;
+const COMPACT = /^((?:19|20)\d{2})(\d{2})(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-. ]+([a-z]{3,})[-., ]+(\d{4}|\d{2})$/;
 const MONTH_NAME_THEN_DAY = /^([a-z]{3,})[-. ]+(\d{1,2})(?:st|nd|rd|th)?[-, ]+(\d{4}|\d{2})$/;
@@ -103,7 +103,7 @@ function formatIsoDate(yearText: string, month: number, day: number): string | n
   if (yearText.length === 2) {
     year += year >= FIRST_TWO_DIGIT_YEAR_OF_1900S ? 1900 : 2000;
   }
-  if (year < MIN_YEAR || year > MAX_YEAR || !isExists(year, month - 1, day)) {
+  if (year < MIN_YEAR || !isExists(year, month - 1, day)) {
     return null;
   }
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;

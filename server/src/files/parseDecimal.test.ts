@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { detectDecimalSeparator, parseDecimal, parseWholeNumber } from './parseDecimal.js';
+import { detectDecimalSeparator, parseDecimal, parseWholeNumber } from './parseDecimal';
 
 describe('parseDecimal', () => {
   it.each([

@@ -1,5 +1,5 @@
-import { detectConvention } from './parseResult.js';
-import type { ParseResult } from './parseResult.js';
+import { detectConvention } from './parseResult';
+import type { ParseResult } from './parseResult';
 
 export type DecimalSeparator = '.' | ',';
 

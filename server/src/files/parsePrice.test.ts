@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { parsePrice } from './parsePrice.js';
+import { parsePrice } from './parsePrice';
 
 it.each([
   ['0', '0', []],

@@ -1,6 +1,6 @@
-import { parseDecimal } from './parseDecimal.js';
-import type { DecimalSeparator } from './parseDecimal.js';
-import type { ParseResult } from './parseResult.js';
+import { parseDecimal } from './parseDecimal';
+import type { DecimalSeparator } from './parseDecimal';
+import type { ParseResult } from './parseResult';
 
 export interface ParsedPrice {
   amount: string;

@@ -1,0 +1,42 @@
+import { detectDateOrder } from '../../../files/parseDate';
+import type { DateOrder } from '../../../files/parseDate';
+import { detectDecimalSeparator } from '../../../files/parseDecimal';
+import type { DecimalSeparator } from '../../../files/parseDecimal';
+import { getCell } from '../../../files/table';
+import type { Column } from '../formats/columnNames';
+import { readHeader } from '../formats/header';
+import type { Header } from '../formats/header';
+import type { SourceTable } from '../formats/sourceTable';
+import type { QuestionLog } from '../questionLog';
+
+export const PRICE_COLUMNS = [
+  'purchasePrice',
+  'unitPrice',
+  'totalPrice',
+  'listedPrice',
+  'salePrice',
+] as const;
+export const DATE_COLUMNS = ['purchaseDate', 'soldAt'] as const;
+
+/** What the file as a whole says about how to read each of its rows. */
+export interface FileContext extends Header, Omit<SourceTable, 'rows'> {
+  decimalSeparator: DecimalSeparator | null;
+  dateOrder: DateOrder | null;
+  questionLog: QuestionLog;
+}
+
+export function createFileContext(table: SourceTable, questionLog: QuestionLog): FileContext {
+  const { layout, headerCells, rows } = table;
+  const header = readHeader(headerCells, layout);
+  const listDistinctCells = (columns: readonly Column[]) =>
+    new Set(columns.flatMap((column) => rows.map((row) => getCell(row, header.columns[column]))));
+  return {
+    ...header,
+    layout,
+    headerCells,
+    decimalSeparator:
+      layout.decimalSeparator ?? detectDecimalSeparator(listDistinctCells(PRICE_COLUMNS)),
+    dateOrder: detectDateOrder(listDistinctCells(DATE_COLUMNS)),
+    questionLog,
+  };
+}
