@@ -266,7 +266,7 @@ CREATE TABLE `value_ranges` (
 	`item_id` binary(16) NOT NULL,
 	`currency` char(3) NOT NULL,
 	`grade_ranges` mediumtext NOT NULL,
-	CONSTRAINT `value_ranges_key` PRIMARY KEY(`item_id`,`currency`)
+	CONSTRAINT `value_ranges_key` PRIMARY KEY(`currency`,`item_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `wishlist_entries` (

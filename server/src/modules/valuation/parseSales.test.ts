@@ -32,6 +32,7 @@ it('names a missing column', () => {
 
 it.each([
   ['box,1-1,used,10,USD,2026-12-31,shop', 'type "box" is not one of'],
+  ['set,,used,10,USD,2026-12-31,shop', 'number "" is empty'],
   ['set,1-1,mint,10,USD,2026-12-31,shop', 'grade "mint" is not one of'],
   ['set,1-1,used,-10,USD,2026-12-31,shop', 'price "-10" is invalid'],
   ['set,1-1,used,1.234,USD,2026-12-31,shop', 'price "1.234" has two readings'],

@@ -79,6 +79,13 @@ function parseCurrencyCell(cell: CellLocation): string {
   return currency;
 }
 
+function parseItemNumber(cell: CellLocation): string {
+  if (cell.text === '') {
+    throw createCellError(cell, 'is empty; expected a catalog number, such as 75192-1');
+  }
+  return cell.text;
+}
+
 function parseSource(cell: CellLocation): string {
   if (cell.text === '' || cell.text.length > MAX_SOURCE_LENGTH) {
     throw createCellError(cell, `must have 1 to ${MAX_SOURCE_LENGTH} characters`);
@@ -141,7 +148,7 @@ export function parseSales(text: string): SaleRow[] {
     saleRows.push({
       lineNumber: row.lineNumber,
       type,
-      number: locateCell(row, 'number').text,
+      number: parseItemNumber(locateCell(row, 'number')),
       grade: parseKeyword(locateCell(row, 'grade'), GRADES),
       price: parsePriceCell(locateCell(row, 'price'), currency),
       currency,

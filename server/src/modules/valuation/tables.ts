@@ -59,7 +59,8 @@ export const valueRanges = mysqlTable(
     /** Both grades are always read together, and one row halves that work. */
     gradeRanges: jsonText<GradeRange[]>().notNull(),
   },
-  (table) => [primaryKey({ name: 'value_ranges_key', columns: [table.itemId, table.currency] })],
+  // Currency first, so that the pages of the currencies in use fit in MySQL's buffer pool.
+  (table) => [primaryKey({ name: 'value_ranges_key', columns: [table.currency, table.itemId] })],
 );
 
 /** At most one row: the computation that produced the rows of value_ranges. */
