@@ -7,6 +7,9 @@ export async function readPreferences(storage: KeyValueStorage): Promise<Partial
   return JSON.parse((await storage.getItem(PREFERENCES_KEY)) ?? '{}');
 }
 
-export async function writePreferences(storage: KeyValueStorage, preferences: Preferences) {
+export async function writePreferences(
+  storage: KeyValueStorage,
+  preferences: Partial<Preferences>,
+) {
   await storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
 }

@@ -1,0 +1,13 @@
+import { API_PORT, runCommand, runPreview } from '@/dev/commands/preview';
+import { startFakeServer } from '@/dev/fake-server/startFakeServer';
+import { DEMO_LOGIN } from '@/dev/seed/demoLogin';
+
+runCommand(async () => {
+  const server = await startFakeServer({ host: '0.0.0.0', port: API_PORT });
+  try {
+    server.createAccount(DEMO_LOGIN);
+    await runPreview();
+  } finally {
+    await server.stop();
+  }
+});

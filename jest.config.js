@@ -1,0 +1,55 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@sentry',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/package.json'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The React Native build needs XMLHttpRequest, which Jest lacks.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+};
+
+const phoneConfig = {
+  ...sharedConfig,
+  resolver: '<rootDir>/dev/testing/jestResolver.js',
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...phoneConfig,
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/contract/'],
+    },
+    {
+      ...phoneConfig,
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/lib/services/*.test.ts?(x)'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'contract',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/dev/contract/*.test.ts'],
+    },
+  ],
+};
