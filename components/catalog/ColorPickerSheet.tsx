@@ -19,9 +19,9 @@ import { createTextMatcher, toSearchKey } from '@/utils/textSearch';
 interface ColorPickerProps {
   value: number | null;
   /** Called after `onClose`. */
-  onChange: (colorId: number) => void;
+  onSelect: (colorId: number) => void;
   /** Lists the colors that this part is known in first. */
-  partId?: string;
+  itemId?: string;
 }
 
 interface ColorPickerSheetProps extends ColorPickerProps {
@@ -50,10 +50,10 @@ function buildRows(colors: Color[], knownColorIds: number[], query: string): Col
   ];
 }
 
-function ColorPicker({ value, onChange, partId }: ColorPickerProps) {
+function ColorPicker({ value, onSelect, itemId }: ColorPickerProps) {
   const [query, setQuery] = useState('');
   const { colors, isError, refetch } = useColors();
-  const { item: part } = useCatalogItem(partId);
+  const { item: part } = useCatalogItem(itemId);
 
   if (colors.length === 0) {
     return isError ? (
@@ -78,7 +78,7 @@ function ColorPicker({ value, onChange, partId }: ColorPickerProps) {
               label={row.name}
               leading={<ColorSwatch rgb={row.rgb} size={26} />}
               isSelected={row.id === value}
-              onPress={() => onChange(row.id)}
+              onPress={() => onSelect(row.id)}
             />
           )
         }
@@ -92,9 +92,9 @@ function ColorPicker({ value, onChange, partId }: ColorPickerProps) {
 }
 
 export function ColorPickerSheet({ isOpen, onClose, ...pickerProps }: ColorPickerSheetProps) {
-  function handleChange(colorId: number) {
+  function handleSelect(colorId: number) {
     onClose();
-    pickerProps.onChange(colorId);
+    pickerProps.onSelect(colorId);
   }
 
   return (
@@ -105,7 +105,7 @@ export function ColorPickerSheet({ isOpen, onClose, ...pickerProps }: ColorPicke
       icon="color-palette-outline"
       isScrollable={false}
     >
-      <ColorPicker {...pickerProps} onChange={handleChange} />
+      <ColorPicker {...pickerProps} onSelect={handleSelect} />
     </Sheet>
   );
 }
