@@ -32,7 +32,8 @@ export class WriteBatch<Input extends WriteHeader, Row extends ContentRow, Body>
   private readonly storedIds: ReadonlySet<string>;
   private readonly syncRecordById: Map<string, SyncRecord>;
   private readonly rowById: Map<string, Row>;
-  private counts: RecordCounts | undefined;
+  private readonly countChanges: RecordCounts = { liveCount: 0, tombstoneCount: 0 };
+  private storedCounts: RecordCounts | undefined;
 
   private constructor(
     private readonly definition: RecordDefinition<Input, Row, Body>,
@@ -154,7 +155,9 @@ export class WriteBatch<Input extends WriteHeader, Row extends ContentRow, Body>
     if (!stored) {
       await this.reserveRecord('tombstoneCount', MAX_TOMBSTONE_COUNT);
     }
-    this.rowById.delete(id);
+    if (this.rowById.delete(id)) {
+      this.countChanges.liveCount -= 1;
+    }
     this.deletedIds.add(id);
     this.setSyncRecord({ id, updatedAt, deletedAt, contentBytes: 0 });
   }
@@ -162,14 +165,14 @@ export class WriteBatch<Input extends WriteHeader, Row extends ContentRow, Body>
   private async reserveRecord(countName: keyof RecordCounts, maxCount: number): Promise<void> {
     const { executor, userId } = this.context;
     const { recordType } = this.definition;
-    this.counts ??= await countRecords(executor, { userId, recordType });
-    if (this.counts[countName] >= maxCount) {
+    this.storedCounts ??= await countRecords(executor, { userId, recordType });
+    if (this.storedCounts[countName] + this.countChanges[countName] >= maxCount) {
       throw new ApiError(
         'record_limit_reached',
         `${recordType} ${countName} has reached the limit of ${maxCount}`,
       );
     }
-    this.counts[countName] += 1;
+    this.countChanges[countName] += 1;
   }
 
   private setRow(row: Row, updatedAt: Date): void {
