@@ -5,6 +5,7 @@ import { describeJsonBody, describeJsonResponse, ERROR_RESPONSES } from '../../h
 import { createRouter, type Router } from '../../http/router';
 import { REQUIRED_AUTHENTICATION, requireUser } from './authentication';
 import { deleteAccount } from './deleteAccount';
+import { assertDisplayNameIsAcceptable } from './displayName';
 import { updateUser } from './repository';
 import { serializeUser, updateUserRequestSchema, userSchema } from './schemas';
 
@@ -37,6 +38,9 @@ export function createAccountRoutes(dependencies: Dependencies): Router {
     async (context) => {
       const { user } = context.var;
       const changes = context.req.valid('json');
+      if (changes.displayName) {
+        assertDisplayNameIsAcceptable(changes.displayName);
+      }
       await updateUser(dependencies.database, user.id, changes);
       return context.json(serializeUser({ ...user, ...changes }), 200);
     },

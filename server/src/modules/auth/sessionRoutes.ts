@@ -7,6 +7,7 @@ import { describeJsonBody, describeJsonResponse, ERROR_RESPONSES } from '../../h
 import { createRateLimiter } from '../../http/rateLimiter';
 import { createRouter, type Router } from '../../http/router';
 import { REQUIRED_AUTHENTICATION, requireUser } from './authentication';
+import { assertDisplayNameIsAcceptable } from './displayName';
 import { hashPassword, verifyCredentials } from './passwords';
 import { insertUser } from './repository';
 import {
@@ -38,6 +39,7 @@ export function createSessionRoutes(dependencies: Dependencies): Router {
     async (context) => {
       const { email, password, displayName } = context.req.valid('json');
       await signUpLimiter.limitByAddress(context, email);
+      assertDisplayNameIsAcceptable(displayName);
       const user: UserRow = {
         id: randomUUID(),
         email,
