@@ -182,6 +182,11 @@ export const FIELD_LIMITS = {
       "maximum": 9999
     }
   },
+  "AbuseReportRequest": {
+    "details": {
+      "maxLength": 1000
+    }
+  },
   "ImportRow": {
     "missingPartsNote": {
       "maxLength": 1000

@@ -224,6 +224,81 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    uploadMediaFile: build.mutation<
+      UploadMediaFileApiResponse,
+      UploadMediaFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/media`,
+        method: "POST",
+        body: queryArg.uploadRequest,
+      }),
+    }),
+    getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.key))}`,
+        params: {
+          size: queryArg.size,
+        },
+      }),
+    }),
+    deleteMediaFile: build.mutation<
+      DeleteMediaFileApiResponse,
+      DeleteMediaFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.key))}`,
+        method: "DELETE",
+      }),
+    }),
+    getGalleryPage: build.query<
+      GetGalleryPageApiResponse,
+      GetGalleryPageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/gallery`,
+        params: {
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getMocDetail: build.query<GetMocDetailApiResponse, GetMocDetailApiArg>({
+      query: (queryArg) => ({
+        url: `/mocs/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    reportMoc: build.mutation<ReportMocApiResponse, ReportMocApiArg>({
+      query: (queryArg) => ({
+        url: `/mocs/${encodeURIComponent(String(queryArg.id))}/abuse-reports`,
+        method: "POST",
+        body: queryArg.abuseReportRequest,
+      }),
+    }),
+    listBlockedUsers: build.query<
+      ListBlockedUsersApiResponse,
+      ListBlockedUsersApiArg
+    >({
+      query: () => ({ url: `/me/blocked-users` }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me/blocked-users/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "PUT",
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/me/blocked-users/${encodeURIComponent(String(queryArg.userId))}`,
+        method: "DELETE",
+      }),
+    }),
+    acceptCommunityRules: build.mutation<
+      AcceptCommunityRulesApiResponse,
+      AcceptCommunityRulesApiArg
+    >({
+      query: () => ({ url: `/me/rules-acceptance`, method: "PUT" }),
+    }),
     previewCollectionImport: build.mutation<
       PreviewCollectionImportApiResponse,
       PreviewCollectionImportApiArg
@@ -395,6 +470,51 @@ export type GetPartCoverageApiArg = {
   setId?: string;
   colorMatch?: "exact" | "any";
 };
+export type UploadMediaFileApiResponse =
+  /** status 201 The file is stored, now or earlier */ UploadResponse;
+export type UploadMediaFileApiArg = {
+  uploadRequest: UploadRequest;
+};
+export type GetMediaFileApiResponse =
+  /** status 200 The file. A PDF has no thumbnail */ Blob;
+export type GetMediaFileApiArg = {
+  key: string;
+  size?: "full" | "thumbnail";
+};
+export type DeleteMediaFileApiResponse = unknown;
+export type DeleteMediaFileApiArg = {
+  key: string;
+};
+export type GetGalleryPageApiResponse =
+  /** status 200 Public MOCs, newest first */ GalleryPage;
+export type GetGalleryPageApiArg = {
+  q?: string;
+  cursor?: string;
+};
+export type GetMocDetailApiResponse =
+  /** status 200 A public MOC, or one of the viewer's own */ MocDetail;
+export type GetMocDetailApiArg = {
+  id: string;
+};
+export type ReportMocApiResponse = unknown;
+export type ReportMocApiArg = {
+  id: string;
+  abuseReportRequest: AbuseReportRequest;
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 Most recently blocked first */ BlockedUserList;
+export type ListBlockedUsersApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type AcceptCommunityRulesApiResponse =
+  /** status 200 The updated user */ User;
+export type AcceptCommunityRulesApiArg = void;
 export type PreviewCollectionImportApiResponse =
   /** status 200 What the file lists. Nothing is stored */ ImportPreview;
 export type PreviewCollectionImportApiArg = {
@@ -931,6 +1051,59 @@ export type PartCoverage = {
   ownedQuantity: number;
   parts: PartCoverageRow[];
 };
+export type UploadResponse = {
+  storageKey: string;
+};
+export type UploadRequest = {
+  id: string;
+  ownerType: "copy" | "moc";
+  ownerId: string;
+  mediaRole: "photo" | "instruction";
+  file: Blob;
+};
+export type Builder = {
+  id: string;
+  displayName: string;
+};
+export type GalleryItem = {
+  id: string;
+  title: string;
+  builder: Builder;
+  partCount: number;
+  publishedAt: string;
+  coverPhoto: MediaFile;
+};
+export type GalleryPage = {
+  items: GalleryItem[];
+  nextCursor: string | null;
+};
+export type MocDetail = {
+  id: string;
+  title: string;
+  description: string;
+  visibility: "private" | "published";
+  publishedAt: string | null;
+  takenDownAt: string | null;
+  builder: Builder;
+  isBuilderBlocked: boolean;
+  shareUrl: string | null;
+  partCount: number;
+  parts: MocPart[];
+  photos: MediaFile[];
+  instructions: MediaFile[];
+};
+export type AbuseReportRequest = {
+  reason: "inappropriate" | "copyright" | "spam" | "other";
+  details?: string;
+};
+export type BlockedUser = {
+  id: string;
+  displayName: string;
+  blockedAt: string;
+};
+export type BlockedUserList = {
+  items: BlockedUser[];
+};
 export type ImportFormat =
   | "studshelf_csv"
   | "brickset_sets"
@@ -1102,6 +1275,20 @@ export const {
   usePushMocsMutation,
   useGetPartCoverageQuery,
   useLazyGetPartCoverageQuery,
+  useUploadMediaFileMutation,
+  useGetMediaFileQuery,
+  useLazyGetMediaFileQuery,
+  useDeleteMediaFileMutation,
+  useGetGalleryPageQuery,
+  useLazyGetGalleryPageQuery,
+  useGetMocDetailQuery,
+  useLazyGetMocDetailQuery,
+  useReportMocMutation,
+  useListBlockedUsersQuery,
+  useLazyListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useAcceptCommunityRulesMutation,
   usePreviewCollectionImportMutation,
   usePreviewPartsImportMutation,
   useExportCollectionQuery,

@@ -1,36 +1,45 @@
-import { and, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../../db/database';
 import { ApiError } from '../../http/ApiError';
 import { mocs } from '../mocs/tables';
 import { isPublicMoc } from './publicMocCondition';
 
-/** Returns the builder's user id if anyone may read the MOC, else null. */
-export async function findPublicMocBuilderId(
-  database: QueryExecutor,
-  mocId: string,
-): Promise<string | null> {
-  const [moc] = await database
-    .select({ userId: mocs.userId })
-    .from(mocs)
-    .where(and(eq(mocs.id, mocId), isPublicMoc));
-  return moc?.userId ?? null;
+interface MocAccess {
+  userId: string;
+  isPublic: boolean;
 }
 
-/** Throws unless the MOC is public or belongs to `viewerId`, which is null for a guest. */
+export const MOC_ACCESS_COLUMNS = {
+  userId: mocs.userId,
+  isPublic: sql`${isPublicMoc}`.mapWith(Boolean),
+};
+
+export async function findMocAccess(
+  database: QueryExecutor,
+  mocId: string,
+): Promise<MocAccess | undefined> {
+  const [access] = await database.select(MOC_ACCESS_COLUMNS).from(mocs).where(eq(mocs.id, mocId));
+  return access;
+}
+
+/** Throws unless the MOC exists and is public or belongs to `viewerId`, which is null for a guest. */
+export function assertReadAccess(
+  moc: MocAccess | undefined,
+  viewerId: string | null,
+): asserts moc is MocAccess {
+  if (!moc) {
+    throw new ApiError('not_found', 'the MOC does not exist');
+  }
+  if (!moc.isPublic && moc.userId !== viewerId) {
+    throw new ApiError('forbidden', 'the MOC is not public');
+  }
+}
+
 export async function assertMocIsReadable(
   database: QueryExecutor,
   mocId: string,
   viewerId: string | null,
 ): Promise<void> {
-  if (await findPublicMocBuilderId(database, mocId)) {
-    return;
-  }
-  const [moc] = await database.select({ userId: mocs.userId }).from(mocs).where(eq(mocs.id, mocId));
-  if (!moc) {
-    throw new ApiError('not_found', `MOC ${mocId} does not exist`);
-  }
-  if (moc.userId !== viewerId) {
-    throw new ApiError('forbidden', `MOC ${mocId} is not public`);
-  }
+  assertReadAccess(await findMocAccess(database, mocId), viewerId);
 }

@@ -27,7 +27,8 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
       try {
         const file = await open(getFilePath(objectKey));
         const { size } = await file.stat();
-        return { body: Readable.toWeb(file.createReadStream()), sizeBytes: size };
+        const body = Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array>;
+        return { body, sizeBytes: size };
       } catch (error) {
         if (getErrorCode(error) === 'ENOENT') {
           return null;

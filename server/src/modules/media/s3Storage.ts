@@ -35,7 +35,7 @@ export function createS3Storage(settings: S3Settings): MediaStorage {
 
   return {
     async putObject(objectKey, bytes) {
-      const response = await sendRequest(objectKey, { method: 'PUT', body: bytes });
+      const response = await sendRequest(objectKey, { method: 'PUT', body: Buffer.from(bytes) });
       if (!response.ok) {
         await throwResponseError('PUT', response);
       }

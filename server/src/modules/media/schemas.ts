@@ -37,7 +37,7 @@ export const uploadRequestSchema = z
   })
   .openapi('UploadRequest');
 
-export type UploadRequest = z.infer<typeof uploadRequestSchema>;
+export const uploadResponseSchema = z.object({ storageKey: uuidSchema }).openapi('UploadResponse');
 
 export const storageKeyParamsSchema = z.object({ key: uuidSchema });
 export const mediaQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).optional() });

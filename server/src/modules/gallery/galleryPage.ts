@@ -1,0 +1,74 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { QueryExecutor } from '../../db/database';
+import { decodeCursor, encodeCursor } from '../../http/cursor';
+import { instantSchema, PAGE_SIZE, uuidSchema } from '../../http/schemas';
+import { serializeMediaFile, sortFilesByIds } from '../media/ownerFiles';
+import { mediaFiles } from '../media/tables';
+import { listGalleryRows, type GalleryRow } from './galleryRows';
+import type { GalleryItem, GalleryPage } from './schemas';
+import { extractQueryTerms } from './searchTerms';
+
+interface GalleryRequest {
+  query: string;
+  cursor: string | undefined;
+  viewerId: string | null;
+}
+
+const cursorSchema = z.object({
+  publishedAt: instantSchema.transform((instant) => new Date(instant)),
+  id: uuidSchema,
+});
+
+function listMocPhotos(database: QueryExecutor, mocIds: string[]) {
+  const { id, userId, ownerType, ownerId, mediaRole, kind, sizeBytes, width, height } = mediaFiles;
+  return database
+    .select({ id, userId, ownerId, kind, sizeBytes, width, height })
+    .from(mediaFiles)
+    .where(and(inArray(ownerId, mocIds), eq(ownerType, 'moc'), eq(mediaRole, 'photo')))
+    .orderBy(mediaFiles.syncVersion);
+}
+
+async function attachCoverPhotos(database: QueryExecutor, rows: GalleryRow[]) {
+  const photos = await listMocPhotos(
+    database,
+    rows.map((row) => row.id),
+  );
+  return rows.flatMap((row): GalleryItem[] => {
+    const { id, title, userId, builderName, partCount, photoIds, publishedAt } = row;
+    const mocPhotos = photos.filter((photo) => photo.ownerId === id && photo.userId === userId);
+    const [coverPhoto] = sortFilesByIds(mocPhotos, photoIds);
+    // The last photo can be deleted between the two queries.
+    if (!coverPhoto || !publishedAt) {
+      return [];
+    }
+    return [
+      {
+        id,
+        title,
+        builder: { id: userId, displayName: builderName },
+        partCount,
+        publishedAt: publishedAt.toISOString(),
+        coverPhoto: serializeMediaFile(coverPhoto),
+      },
+    ];
+  });
+}
+
+export async function getGalleryPage(
+  database: QueryExecutor,
+  { query, cursor, viewerId }: GalleryRequest,
+): Promise<GalleryPage> {
+  const rows = await listGalleryRows(database, {
+    terms: extractQueryTerms(query),
+    viewerId,
+    after: cursor ? decodeCursor(cursor, cursorSchema) : null,
+    limit: PAGE_SIZE + 1,
+  });
+  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  return {
+    items: await attachCoverPhotos(database, rows.slice(0, PAGE_SIZE)),
+    nextCursor: lastRow ? encodeCursor({ publishedAt: lastRow.publishedAt, id: lastRow.id }) : null,
+  };
+}
