@@ -4,11 +4,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { AxiosInstance } from 'axios';
 
+import { runServerCommand } from '@/dev/processes/apiServer';
 import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 
 import {
   createApiClient,
-  runServerCommand,
   runWithTemporaryFiles,
   SAMPLE_DATA_DIRECTORY,
   type SeedOptions,
@@ -68,7 +68,7 @@ export async function seedCatalog(options: SeedOptions): Promise<SampleItems> {
 
   if ((await countCatalogItems(api)) <= itemKeys.length) {
     await runWithTemporaryFiles(files, (directory) =>
-      runServerCommand(options, ['catalog', 'import', directory]),
+      runServerCommand(options.serverEnvironment, 'catalog', 'import', directory),
     );
     await waitForItemCount(api, itemKeys.length);
   }

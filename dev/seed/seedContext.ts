@@ -4,27 +4,21 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { create as createAxios, type AxiosInstance } from 'axios';
-import { execa } from 'execa';
+
+import type { ServerEnvironment } from '@/dev/processes/apiServer';
 
 export const SAMPLE_DATA_DIRECTORY = path.join(__dirname, '../sample-data');
-const SERVER_CLI_FILE = path.join(__dirname, '../../server/dist/cli.js');
 
 export interface SeedOptions {
   apiUrl: string;
   /** The origin that serves `dev/public/`. */
   previewUrl: string;
-  serverEnvironment: Record<string, string | undefined>;
+  serverEnvironment: ServerEnvironment;
 }
 
 export function createApiClient({ apiUrl }: SeedOptions, token?: string): AxiosInstance {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   return createAxios({ baseURL: apiUrl, headers, proxy: false });
-}
-
-export async function runServerCommand(options: SeedOptions, commandArguments: string[]) {
-  await execa(process.execPath, [SERVER_CLI_FILE, ...commandArguments], {
-    env: options.serverEnvironment,
-  });
 }
 
 /** Writes `files` to a temporary directory that exists while `task` runs. */

@@ -50,14 +50,13 @@ export async function seedMoc(
     const fileIds: string[] = [];
     for (const fileName of fileNames.filter((name) => pattern?.test(name))) {
       const id = account.getRecordId(`${slug} ${fileName}`);
-      const file = new File([await readFile(path.join(directory, fileName))], fileName);
-      await account.api.postForm('/media', {
-        id,
-        ownerType: 'moc',
-        ownerId: mocId,
-        mediaRole,
-        file,
-      });
+      const form = new FormData();
+      form.append('id', id);
+      form.append('ownerType', 'moc');
+      form.append('ownerId', mocId);
+      form.append('mediaRole', mediaRole);
+      form.append('file', new File([await readFile(path.join(directory, fileName))], fileName));
+      await account.api.post('/media', form);
       fileIds.push(id);
     }
     return fileIds;

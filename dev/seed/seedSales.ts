@@ -2,13 +2,13 @@ import path from 'node:path';
 
 import { differenceInCalendarDays, formatISO, subDays } from 'date-fns';
 
+import { runServerCommand } from '@/dev/processes/apiServer';
 import type { ItemSummary, ValueRange } from '@/redux/api/generated/studshelfApi';
 
 import { getSampleItem, type SampleItems } from './seedCatalog';
 import {
   createApiClient,
   getStableFraction,
-  runServerCommand,
   runWithTemporaryFiles,
   SAMPLE_DATA_DIRECTORY,
   type SeedOptions,
@@ -62,7 +62,7 @@ async function hasSales(options: SeedOptions, item: ItemSummary): Promise<boolea
 
 export async function seedSales(options: SeedOptions, items: SampleItems): Promise<void> {
   const ratesFile = path.join(SAMPLE_DATA_DIRECTORY, 'exchange-rates.csv');
-  await runServerCommand(options, ['exchange-rates', 'import', ratesFile]);
+  await runServerCommand(options.serverEnvironment, 'exchange-rates', 'import', ratesFile);
 
   const today = new Date();
   const sales = [...items.values()]
@@ -78,6 +78,11 @@ export async function seedSales(options: SeedOptions, items: SampleItems): Promi
 
   const salesCsv = ['type,number,grade,price,currency,sold_at,source', ...sales].join('\n');
   await runWithTemporaryFiles({ 'sales.csv': salesCsv }, (directory) =>
-    runServerCommand(options, ['sales', 'import', path.join(directory, 'sales.csv')]),
+    runServerCommand(
+      options.serverEnvironment,
+      'sales',
+      'import',
+      path.join(directory, 'sales.csv'),
+    ),
   );
 }
