@@ -3,10 +3,12 @@ import { registerPreferencesListeners } from '@/redux/preferences/registerPrefer
 import { registerSessionListeners } from '@/redux/session/registerSessionListeners';
 import { registerSyncListeners } from '@/redux/sync/registerSyncListeners';
 import type { AppStartListening } from '@/redux/types';
+import { registerValuationListeners } from '@/redux/valuation/registerValuationListeners';
 
 export function registerListeners(startListening: AppStartListening): void {
   registerApiListeners(startListening);
   registerPreferencesListeners(startListening);
   registerSessionListeners(startListening);
   registerSyncListeners(startListening);
+  registerValuationListeners(startListening);
 }
