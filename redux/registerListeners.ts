@@ -1,4 +1,5 @@
 import { registerApiListeners } from '@/redux/api/registerApiListeners';
+import { registerBagCodeListeners } from '@/redux/bagCodes/registerBagCodeListeners';
 import { registerPreferencesListeners } from '@/redux/preferences/registerPreferencesListeners';
 import { registerSessionListeners } from '@/redux/session/registerSessionListeners';
 import { registerSyncListeners } from '@/redux/sync/registerSyncListeners';
@@ -7,6 +8,7 @@ import { registerValuationListeners } from '@/redux/valuation/registerValuationL
 
 export function registerListeners(startListening: AppStartListening): void {
   registerApiListeners(startListening);
+  registerBagCodeListeners(startListening);
   registerPreferencesListeners(startListening);
   registerSessionListeners(startListening);
   registerSyncListeners(startListening);
