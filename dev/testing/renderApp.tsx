@@ -3,7 +3,7 @@ import path from 'node:path';
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
 import { inMemoryContext, requireContext } from 'expo-router/internal/testing';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '@/components/providers/AppProviders';
 import { registerCleanup } from '@/dev/testing/cleanups';
@@ -23,7 +23,7 @@ async function renderRoutes(context: RouteContext, initialUrl: string, options: 
   await options.prepareStore?.(app.store);
   let currentUrl = initialUrl;
 
-  function UrlRecorder({ children }: { children: ReactElement }) {
+  function UrlRecorder({ children }: PropsWithChildren) {
     currentUrl = useUnstableGlobalHref();
     return children;
   }

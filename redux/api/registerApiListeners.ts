@@ -2,8 +2,10 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/redux/api/baseApi';
 import type { OfflineQueryMeta } from '@/redux/api/offlineBaseQuery';
+import { cacheOwnedSets } from '@/redux/api/cacheOwnedSets';
 import { networkStatusChanged } from '@/redux/slices/appStatusSlice';
 import { sessionEnded, sessionStarted } from '@/redux/slices/sessionSlice';
+import { syncCompleted } from '@/redux/slices/syncSlice';
 import type { AppStartListening, AppThunk } from '@/redux/types';
 
 interface QueryAction extends UnknownAction {
@@ -40,6 +42,16 @@ export function registerApiListeners(startListening: AppStartListening): void {
     effect: ({ payload: isOnline }, { dispatch }) => {
       const { onOnline, onOffline } = baseApi.internalActions;
       dispatch(isOnline ? onOnline() : onOffline());
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(syncCompleted, sessionEnded),
+    effect: async (action, { cancelActiveListeners, dispatch, signal }) => {
+      cancelActiveListeners();
+      if (syncCompleted.match(action)) {
+        await dispatch(cacheOwnedSets(signal));
+      }
     },
   });
 

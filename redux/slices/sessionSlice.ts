@@ -8,11 +8,11 @@ export type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 interface SessionState {
   user: User | null;
   token: string | null;
-  /** The email of a session that the server rejected, until the next sign-in. */
-  expiredEmail: string | null;
+  /** The session that the server last answered with a 401, until the next sign-in. */
+  rejectedSession: { email: string; reason: SessionEndReason } | null;
 }
 
-const initialState: SessionState = { user: null, token: null, expiredEmail: null };
+const initialState: SessionState = { user: null, token: null, rejectedSession: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,8 +22,11 @@ export const sessionSlice = createSlice({
       return { ...initialState, ...action.payload };
     },
     sessionEnded(state, action: PayloadAction<{ userId: string; reason: SessionEndReason }>) {
-      const isExpired = action.payload.reason === 'expired';
-      return { ...initialState, expiredEmail: isExpired ? (state.user?.email ?? null) : null };
+      const { reason } = action.payload;
+      if (reason === 'signed_out' || !state.user) {
+        return initialState;
+      }
+      return { ...initialState, rejectedSession: { email: state.user.email, reason } };
     },
     userUpdated(state, action: PayloadAction<User>) {
       if (state.user?.id === action.payload.id) {
@@ -35,9 +38,10 @@ export const sessionSlice = createSlice({
     selectUser: (state) => state.user,
     selectUserId: (state) => state.user?.id ?? null,
     selectToken: (state) => state.token,
-    selectExpiredEmail: (state) => state.expiredEmail,
+    selectRejectedSession: (state) => state.rejectedSession,
   },
 });
 
 export const { sessionStarted, sessionEnded, userUpdated } = sessionSlice.actions;
-export const { selectUser, selectUserId, selectToken, selectExpiredEmail } = sessionSlice.selectors;
+export const { selectUser, selectUserId, selectToken, selectRejectedSession } =
+  sessionSlice.selectors;

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { OverlayProviders } from '@/components/providers/OverlayProviders';
 import { useTheme } from '@/components/theme';
 
-import { useExpiredSessionPrompt } from './useExpiredSessionPrompt';
+import { useRejectedSessionPrompt } from './useRejectedSessionPrompt';
 
 // These routes slide up but are not native modals, which on iOS would cover sheets and toasts.
 const SLIDE_UP_ROUTES = new Set([
@@ -18,7 +18,7 @@ const SLIDE_UP_ROUTES = new Set([
 
 export function RootLayout() {
   const { colors } = useTheme();
-  useExpiredSessionPrompt();
+  useRejectedSessionPrompt();
 
   return (
     <OverlayProviders>
