@@ -1,0 +1,1 @@
+export { SeriesChecklistScreen as default } from '@/screens/series/SeriesChecklistScreen';
