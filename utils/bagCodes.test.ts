@@ -20,18 +20,40 @@ describe('createRepeatReadFilter', () => {
   }
 
   it('ignores the same code within 2 s', () => {
-    expect(filterReads([['A', 0], ['A', 2000]])).toEqual([true, false]);
+    expect(
+      filterReads([
+        ['A', 0],
+        ['A', 2000],
+      ]),
+    ).toEqual([true, false]);
   });
 
   it('accepts the same code after 2 s', () => {
-    expect(filterReads([['A', 0], ['A', 2001]])).toEqual([true, true]);
+    expect(
+      filterReads([
+        ['A', 0],
+        ['A', 2001],
+      ]),
+    ).toEqual([true, true]);
   });
 
   it('accepts a code that stays in view once', () => {
-    expect(filterReads([['A', 0], ['A', 1500], ['A', 3000]])).toEqual([true, false, false]);
+    expect(
+      filterReads([
+        ['A', 0],
+        ['A', 1500],
+        ['A', 3000],
+      ]),
+    ).toEqual([true, false, false]);
   });
 
   it('times each code separately', () => {
-    expect(filterReads([['A', 0], ['B', 10], ['A', 20]])).toEqual([true, true, false]);
+    expect(
+      filterReads([
+        ['A', 0],
+        ['B', 10],
+        ['A', 20],
+      ]),
+    ).toEqual([true, true, false]);
   });
 });

@@ -17,7 +17,14 @@ function SortControl({ onChange }: { onChange: (value: string) => void }) {
   return (
     <>
       <Button label="Sort" onPress={open} />
-      <OptionSheet title="Sort by" options={OPTIONS} value="name" onChange={onChange} isOpen={isOpen} onClose={close} />
+      <OptionSheet
+        title="Sort by"
+        options={OPTIONS}
+        value="name"
+        onChange={onChange}
+        isOpen={isOpen}
+        onClose={close}
+      />
     </>
   );
 }

@@ -19,7 +19,9 @@ function getLuminance(color: string): number {
   const weights = [0.2126, 0.7152, 0.0722];
   return weights.reduce((sum, weight, index) => {
     const channel = parseInt(color.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
   }, 0);
 }
 
