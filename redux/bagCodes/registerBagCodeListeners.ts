@@ -36,9 +36,8 @@ export function registerBagCodeListeners(startListening: AppStartListening): voi
 
   startListening({
     matcher: studshelfApi.endpoints.listBagCodes.matchFulfilled,
-    effect: async ({ payload, meta }, { getState, extra: { services } }) => {
-      const isFromStorage = meta.baseQueryMeta?.needsRevalidation;
-      if (!isFromStorage && selectIsOnline(getState())) {
+    effect: async ({ payload }, { getState, extra: { services } }) => {
+      if (selectIsOnline(getState())) {
         const imageUrls = uniq(compact(payload.items.map(({ item }) => item.imageUrl)));
         await services.imageCache.prefetchImages(imageUrls);
       }
