@@ -9,13 +9,17 @@ export interface CommandResult {
   stderr: string;
 }
 
-/** Runs the built command line with the given settings. */
-export function runCommand(environment: Record<string, string>, commandArguments: string[]) {
+/** Runs the built command line with the given settings. `signal` kills it. */
+export function runCommand(
+  environment: Record<string, string>,
+  commandArguments: string[],
+  signal?: AbortSignal,
+) {
   return new Promise<CommandResult>((resolve) => {
     const child = execFile(
       process.execPath,
       [path.join(BUILD_DIRECTORY, 'cli.js'), ...commandArguments],
-      { env: environment },
+      { env: environment, signal, killSignal: 'SIGKILL' },
       (_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
     );
   });
