@@ -8,7 +8,6 @@ const SYNC_ERROR_MESSAGES: Partial<Record<SyncErrorCode, string>> = {
   unknown_color: 'It names a colour that is no longer in the catalogue.',
   photo_required: 'It needs a photo before it can be published. Add one, or make it private.',
   objectionable_text: "Its title or description has words that the gallery doesn't allow.",
-  moc_taken_down: "It was taken down and can't be published again. Make it private to save it.",
   record_limit_reached: 'Your account is full. Delete something that you no longer need.',
   storage_limit_reached: 'Your file storage is full. Remove some photos or instructions.',
   file_limit_reached: 'It already has as many files as it can hold. Remove one.',

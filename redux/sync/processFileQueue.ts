@@ -20,8 +20,6 @@ type FileOutcome =
   | { status: 'absent' }
   | { status: 'failed'; errorCode: SyncErrorCode };
 
-const ABSENT_FILE_CODES: SyncErrorCode[] = ['gone', 'not_found'];
-
 /**
  * An upload waits until the server has accepted its owner's latest change. Otherwise a photo that
  * was added while unpublishing a MOC would be public until the record arrived.
@@ -81,9 +79,7 @@ async function runOperation(session: SyncSession, operation: FileOperation): Pro
       throw error;
     }
     const errorCode = toApiError(error).code;
-    return ABSENT_FILE_CODES.includes(errorCode)
-      ? { status: 'absent' }
-      : { status: 'failed', errorCode };
+    return errorCode === 'gone' ? { status: 'absent' } : { status: 'failed', errorCode };
   }
 }
 

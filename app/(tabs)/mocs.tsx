@@ -1,0 +1,1 @@
+export { MyMocsScreen as default } from '@/screens/myMocs/MyMocsScreen';

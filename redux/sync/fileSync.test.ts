@@ -1,0 +1,251 @@
+import { setUpRealServer } from '@/dev/testing/sync/setUpRealServer';
+import { buildPhotoChanges } from '@/dev/testing/sync/startSyncDevice';
+import { selectMocById } from '@/redux/selectors/records';
+import { selectRecordErrorCode, selectUnsyncedCount } from '@/redux/selectors/syncStatus';
+
+import { retryFailedChanges } from './retryFailedChanges';
+import { deleteCopies, saveCopies, saveMoc } from './saveRecords';
+
+const server = setUpRealServer();
+
+async function startWithSharedCopy() {
+  const context = await server.startDevices();
+  const [copy] = await context.phone.dispatch(saveCopies([{ item: context.item }]));
+  await context.phone.synchronize();
+  await context.tablet.synchronize();
+  async function addPhoto(device, content?) {
+    const photo = device.pickPhoto(content);
+    await device.dispatch(saveCopies([copy], photo));
+    await device.synchronize();
+    return photo.id;
+  }
+  return { ...context, copy, addPhoto };
+}
+
+async function startWithPublishedMoc() {
+  const context = await server.startDevices();
+  const { phone, tablet } = context;
+  const draft = { title: 'Crane', visibility: 'published' } as const;
+  const moc = await phone.dispatch(saveMoc(draft, phone.pickPhoto()));
+  await phone.synchronize();
+  await tablet.synchronize();
+  return { ...context, moc };
+}
+
+describe('photos of a copy', () => {
+  it('uploads a photo that was added offline before a restart', async () => {
+    const { phone, tablet, copy } = await startWithSharedCopy();
+    phone.goOffline();
+    const photo = phone.pickPhoto();
+    await phone.dispatch(saveCopies([copy], photo));
+    phone.services.files.delete(photo.fileChanges[0].addedFiles[0].uri);
+
+    await phone.restart();
+    await phone.reconnect();
+    await tablet.synchronize();
+
+    expect(tablet.listPhotoIds('copy', copy.id)).toEqual([photo.id]);
+  });
+
+  it('deletes the local file after the upload', async () => {
+    const { phone, addPhoto } = await startWithSharedCopy();
+
+    await addPhoto(phone);
+
+    expect(phone.listDocumentFiles()).toEqual([]);
+  });
+
+  it('keeps a photo when a later edit from the other device wins', async () => {
+    const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
+    const photoId = await addPhoto(phone);
+
+    await tablet.dispatch(saveCopies([{ ...copy, notes: 'later' }]));
+    await tablet.synchronize();
+    await phone.synchronize();
+
+    expect(phone.listPhotoIds('copy', copy.id)).toEqual([photoId]);
+  });
+
+  it("shows the other device's photo on a copy that failed to sync", async () => {
+    const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
+    await tablet.dispatch(saveCopies([{ ...copy, wearGrade: 9 }]));
+    const photoId = await addPhoto(phone);
+
+    await tablet.synchronize();
+
+    expect(tablet.listPhotoIds('copy', copy.id)).toEqual([photoId]);
+  });
+
+  it('delivers the order of the photos', async () => {
+    const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
+    const orderedIds = [await addPhoto(phone), await addPhoto(phone)].reverse();
+
+    await phone.dispatch(saveCopies([copy], { fileChanges: buildPhotoChanges({ orderedIds }) }));
+    await phone.synchronize();
+    await tablet.synchronize();
+
+    expect(tablet.listPhotoIds('copy', copy.id)).toEqual(orderedIds);
+  });
+
+  it('stores one photo when the upload is repeated after a lost response', async () => {
+    const { phone, copy, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault('drop_response', 'POST /media');
+    const photoId = await addPhoto(phone);
+
+    await phone.reconnect();
+
+    expect(phone.listPhotoIds('copy', copy.id)).toEqual([photoId]);
+    expect(phone.select(selectUnsyncedCount)).toBe(0);
+  });
+
+  it('deletes a removed photo whose upload response was lost', async () => {
+    const { phone, http, copy, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault('drop_response', 'POST /media');
+    const photoId = await addPhoto(phone);
+
+    const fileChanges = buildPhotoChanges({ removedIds: [photoId] });
+    await phone.dispatch(saveCopies([copy], { fileChanges }));
+    await phone.reconnect();
+
+    expect((await http.get(`/media/${photoId}`)).status).toBe(404);
+  });
+
+  it('drops a photo whose copy the other device has deleted since', async () => {
+    const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault('drop_request', 'POST /media');
+    await addPhoto(phone);
+    await tablet.dispatch(deleteCopies([copy.id]));
+    await tablet.synchronize();
+
+    await phone.reconnect();
+
+    expect(phone.select(selectUnsyncedCount)).toBe(0);
+    expect(phone.listDocumentFiles()).toEqual([]);
+  });
+
+  it('deletes the queued photos of a deleted copy', async () => {
+    const { phone, copy, addPhoto } = await startWithSharedCopy();
+    phone.goOffline();
+    await addPhoto(phone);
+
+    await phone.dispatch(deleteCopies([copy.id]));
+
+    expect(phone.listDocumentFiles()).toEqual([]);
+  });
+
+  it('pulls while an upload keeps failing to connect', async () => {
+    const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault('drop_request', 'POST /media');
+    await addPhoto(phone);
+    const otherPhotoId = await addPhoto(tablet);
+
+    await phone.synchronize();
+
+    expect(phone.listPhotoIds('copy', copy.id)).toContain(otherPhotoId);
+  });
+});
+
+describe('a failed upload', () => {
+  it('keeps the reason and lets the next photo through', async () => {
+    const { phone, http, copy, addPhoto } = await startWithSharedCopy();
+
+    await addPhoto(phone, 'not a picture');
+    const nextPhotoId = await addPhoto(phone);
+
+    expect(phone.select(selectRecordErrorCode, 'copy', copy.id)).toBe('unsupported_media_type');
+    expect((await http.get(`/media/${nextPhotoId}`)).status).toBe(200);
+  });
+
+  it('is reported', async () => {
+    const { phone, addPhoto } = await startWithSharedCopy();
+
+    await addPhoto(phone, 'not a picture');
+
+    expect(phone.services.crashReporter.reportSyncFailure.mock.calls).toEqual([
+      [{ recordType: 'mediaFile', errorCode: 'unsupported_media_type' }],
+    ]);
+  });
+
+  it('keeps the local file when a proxy answers 404', async () => {
+    const { phone, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault({ status: 404 }, 'POST /media');
+
+    await addPhoto(phone);
+
+    expect(phone.listDocumentFiles()).toHaveLength(1);
+  });
+
+  it('uploads on retry', async () => {
+    const { phone, http, copy, addPhoto } = await startWithSharedCopy();
+    phone.transport.setFault({ status: 413 }, 'POST /media');
+    const photoId = await addPhoto(phone);
+    phone.transport.clearFault();
+
+    await phone.dispatch(retryFailedChanges(copy.id));
+
+    expect((await http.get(`/media/${photoId}`)).status).toBe(200);
+  });
+
+  it('results from a local file that no longer exists', async () => {
+    const { phone, copy, addPhoto } = await startWithSharedCopy();
+    phone.goOffline();
+    await addPhoto(phone);
+    phone.services.files.clear();
+
+    await phone.reconnect();
+
+    expect(phone.select(selectRecordErrorCode, 'copy', copy.id)).toBe('file_missing');
+  });
+});
+
+describe('publishing', () => {
+  it('publishes a new MOC once its first photo is uploaded', async () => {
+    const { phone, guestHttp, moc } = await startWithPublishedMoc();
+
+    expect((await guestHttp.get(`/mocs/${moc.id}`)).status).toBe(200);
+    expect(phone.select(selectUnsyncedCount)).toBe(0);
+  });
+
+  it('fails without a photo', async () => {
+    const { phone } = await server.startDevices();
+
+    const moc = await phone.dispatch(saveMoc({ title: 'Crane', visibility: 'published' }));
+    await phone.synchronize();
+
+    expect(phone.select(selectRecordErrorCode, 'moc', moc.id)).toBe('photo_required');
+  });
+
+  it('is not repeated by a later description edit from the other device', async () => {
+    const { phone, tablet, guestHttp, moc } = await startWithPublishedMoc();
+    await phone.dispatch(saveMoc({ ...moc, visibility: 'private' }));
+    await phone.synchronize();
+
+    await tablet.dispatch(saveMoc({ ...moc, description: 'later' }));
+    await tablet.synchronize();
+
+    expect(tablet.select(selectMocById, moc.id)?.description).toBe('later');
+    expect((await guestHttp.get(`/mocs/${moc.id}`)).status).toBe(403);
+  });
+
+  it('holds back a photo that was added while unpublishing until the MOC is private', async () => {
+    const { phone, guestHttp, moc } = await startWithPublishedMoc();
+    phone.transport.setFault({ status: 400 }, 'PUT /mocs');
+    const photo = phone.pickPhoto();
+
+    await phone.dispatch(saveMoc({ ...moc, visibility: 'private' }, photo));
+    await phone.synchronize();
+
+    expect((await guestHttp.get(`/media/${photo.id}`)).status).toBe(404);
+  });
+
+  it('marks the visibility as pending until the server has it', async () => {
+    const { phone, moc } = await startWithPublishedMoc();
+    phone.goOffline();
+
+    await phone.dispatch(saveMoc({ ...moc, visibility: 'private' }));
+    expect(phone.select(selectMocById, moc.id)?.isVisibilityPending).toBe(true);
+
+    await phone.reconnect();
+    expect(phone.select(selectMocById, moc.id)?.isVisibilityPending).toBeUndefined();
+  });
+});
