@@ -34,22 +34,23 @@ export function CameraScanner({ onCameraError }: { onCameraError: () => void }) 
 
   return (
     <View style={styles.screen}>
-      {/* Unmounting is the only way to release the camera on Android. */}
-      {isFocused && (
-        <CameraPreview
-          zoom={ZOOM_STEPS[zoomIndex]}
-          enableTorch={isTorchOn}
-          onBarcodeScanned={isScanning ? handleScan : undefined}
-          onMountError={onCameraError}
-        />
-      )}
       <View style={styles.header}>
         <ScannerHeader subtitle="Point at the square code on the box" />
       </View>
       <ScanWindow
         size={clamp(safeHeight - RESERVED_HEIGHT, MIN_WINDOW_SIZE, MAX_WINDOW_SIZE)}
         isScanning={isScanning}
-      />
+      >
+        {/* Unmounting is the only way to release the camera on Android. */}
+        {isFocused && (
+          <CameraPreview
+            zoom={ZOOM_STEPS[zoomIndex]}
+            enableTorch={isTorchOn}
+            onBarcodeScanned={isScanning ? handleScan : undefined}
+            onMountError={onCameraError}
+          />
+        )}
+      </ScanWindow>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <CameraControls
           isTorchOn={isTorchOn}

@@ -9,7 +9,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { Icon } from '@/components/primitives/Icon';
 import { ScalePressable } from '@/components/primitives/ScalePressable';
-import { RADIUS } from '@/components/theme';
+import { RADIUS, SPACING } from '@/components/theme';
 import { ValueBadges } from '@/components/values/ValueBadges';
 import { ValueLine } from '@/components/values/ValueLine';
 import { WishlistButton } from '@/components/values/WishlistButton';
@@ -43,28 +43,30 @@ export function MatchedBoxDetails({ box }: { box: ScannedBoxWithOwnership }) {
       <ScalePressable
         accessibilityHint="Opens the item's details"
         onPress={() => router.push(`/items/${item.id}`)}
+        style={styles.summary}
       >
         <Row gap="lg">
-          <ItemImage item={item} size={104} radius={RADIUS.card} />
+          <ItemImage item={item} size={84} radius={RADIUS.card} />
           <Column gap="xxs" flex={1}>
-            <BoxBadges box={box}>
-              {range && (
-                <ValueBadges computedAt={range.computedAt} hasSampleData={isSampleRange(range)} />
-              )}
-            </BoxBadges>
+            <BoxBadges box={box} />
             <AppText variant="title2" numberOfLines={2}>
               {item.name}
             </AppText>
-            <AppText variant="caption" color="textMuted">
-              <AppText variant="caption" weight="bold" color="accentText">
-                {(boxedSet ?? item).number}
+            <Row gap="sm" isWrapping>
+              <AppText variant="caption" color="textMuted">
+                <AppText variant="caption" weight="bold" color="accentText">
+                  {(boxedSet ?? item).number}
+                </AppText>
+                {` · Box ${box.boxNumber}`}
               </AppText>
-              {` · Box ${box.boxNumber}`}
-            </AppText>
-            {range && <ValueLine range={range} currency={range.currency} />}
+              {range && (
+                <ValueBadges computedAt={range.computedAt} hasSampleData={isSampleRange(range)} />
+              )}
+            </Row>
           </Column>
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </Row>
+        {range && <ValueLine range={range} currency={range.currency} />}
       </ScalePressable>
       <Column gap="sm">
         <Row gap="sm" isWrapping>
@@ -105,4 +107,4 @@ export function MatchedBoxDetails({ box }: { box: ScannedBoxWithOwnership }) {
   );
 }
 
-const styles = StyleSheet.create({ seriesName: { flex: 1 } });
+const styles = StyleSheet.create({ summary: { gap: SPACING.md }, seriesName: { flex: 1 } });

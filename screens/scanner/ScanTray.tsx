@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ItemImage } from '@/components/artwork/ItemImage';
+import { CheckMark } from '@/components/forms/CheckMark';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
@@ -48,7 +49,11 @@ export function ScanTray({ onPress }: { onPress: () => void }) {
             <View key={box.text}>
               <ItemImage item={box.entry.item} size={SIZE.touchTarget} />
               <View style={styles.mark}>
-                <IconTile icon={icon} tone={tone} size={22} isRound />
+                {tone === 'success' ? (
+                  <CheckMark isChecked tone="success" />
+                ) : (
+                  <IconTile icon={icon} tone={tone} size={24} isRound />
+                )}
               </View>
             </View>
           );

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,12 +8,22 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { createStyleHook, RADIUS, SPACING, useTheme } from '@/components/theme';
 
 import { WINDOW_RADIUS, WindowBrackets } from './WindowBrackets';
 
+interface ScanWindowProps {
+  size: number;
+  isScanning: boolean;
+  /** The camera preview. */
+  children: ReactNode;
+}
+
+// The preview extends this far beyond the window, plus the status bar, to fill the header.
+const PREVIEW_MARGIN = 80;
 const SWEEP_DURATION_MS = 1800;
 const GLOW_HEIGHT = 26;
 const SWEEP_MARGIN = 16;
@@ -46,22 +56,27 @@ function ScanLine({ windowSize }: { windowSize: number }) {
   );
 }
 
-/** The clear square over the camera preview. Its mask extends over the rest of the screen. */
-export function ScanWindow({ size, isScanning }: { size: number; isScanning: boolean }) {
+/** A clear square in a mask. The preview is centered on it, because a camera focuses on its center. */
+export function ScanWindow({ size, isScanning, children }: ScanWindowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const marginY = useSafeAreaInsets().top + PREVIEW_MARGIN;
   const isMotionReduced = useReducedMotion();
   const marginX = (width - size) / 2;
+  const height = size + 2 * marginY;
   return (
-    <View aria-hidden style={[styles.window, { width: size, height: size }]}>
-      <Svg
-        width={width}
-        height={size + 2 * height}
-        style={[styles.mask, { left: -marginX, top: -height }]}
-      >
-        <Path d={getMaskPath(size, marginX, height)} fill={colors.scrim} fillRule="evenodd" />
-      </Svg>
+    <View style={[styles.window, { width: size, height: size }]}>
+      <View style={[styles.preview, { left: -marginX, top: -marginY, width, height }]}>
+        {children}
+        <Svg width={width} height={height} style={styles.mask}>
+          <Path d={getMaskPath(size, marginX, marginY)} fill={colors.scrim} fillRule="evenodd" />
+        </Svg>
+        <LinearGradient
+          colors={[`${colors.cameraBackground}00`, colors.cameraBackground]}
+          style={[styles.fade, { height: marginY }]}
+        />
+      </View>
       <WindowBrackets size={size} color="accent" />
       {isScanning && !isMotionReduced && <ScanLine windowSize={size} />}
     </View>
@@ -70,6 +85,8 @@ export function ScanWindow({ size, isScanning }: { size: number; isScanning: boo
 
 const useStyles = createStyleHook((colors) => ({
   window: { alignSelf: 'center', pointerEvents: 'none' },
+  preview: { position: 'absolute' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   mask: { position: 'absolute' },
   sweep: { marginTop: SWEEP_MARGIN, marginHorizontal: SPACING.lg },
   glow: { height: GLOW_HEIGHT },

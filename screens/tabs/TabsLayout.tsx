@@ -53,6 +53,6 @@ export function TabsLayout() {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  tabBar: { elevation: 0, borderTopColor: colors.border, backgroundColor: colors.surface },
+  tabBar: { elevation: 0, borderColor: colors.border, backgroundColor: colors.surface },
   label: { ...TYPOGRAPHY.micro, fontFamily: FONT_FAMILIES.semibold, marginTop: 1 },
 }));
