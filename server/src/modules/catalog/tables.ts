@@ -49,6 +49,7 @@ export const catalogItems = mysqlTable('catalog_items', {
   subthemes: varchar({ length: MAX_SUBTHEMES_LENGTH }),
   year: smallint(),
   pieces: int(),
+  /** Null for a part, which takes the first image in `colorVariants`. */
   imageUrl: varchar({ length: MAX_URL_LENGTH }),
   isListed: boolean().notNull(),
   moldGroupKey: int(),

@@ -76,18 +76,16 @@ function* generateItemRows(
 ): Generator<typeof catalogItems.$inferSelect> {
   const getKey = (index: number) => keyByIndex[index] ?? index;
   for (const item of items) {
-    const colorVariants = listColorVariants(item);
     yield {
       ...item,
       itemKey: getKey(item.index),
-      imageUrl: item.imageUrl ?? colorVariants?.find(({ imageUrl }) => imageUrl)?.imageUrl ?? null,
       isListed: true,
       moldGroupKey: item.moldGroupIndex === null ? null : getKey(item.moldGroupIndex),
       contents:
         item.contents?.map((value, offset) =>
           offset % CONTENT_ROW_LENGTH === 0 ? getKey(value) : value,
         ) ?? null,
-      colorVariants,
+      colorVariants: listColorVariants(item),
     };
   }
 }

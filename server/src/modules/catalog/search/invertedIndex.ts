@@ -18,33 +18,35 @@ export class InvertedIndex {
     documents: readonly Document[],
     listTokens: (document: Document) => string[],
   ): Promise<InvertedIndex> {
-    const postingsByToken = new Map<string, number[]>();
-    let postingCount = 0;
-    await forEachInSlices(documents, (document, documentIndex) => {
-      for (const token of listTokens(document)) {
-        const tokenPostings = postingsByToken.get(token);
-        if (!tokenPostings) {
-          postingsByToken.set(token, [documentIndex]);
-          postingCount += 1;
-        } else if (tokenPostings.at(-1) !== documentIndex) {
-          tokenPostings.push(documentIndex);
-          postingCount += 1;
-        }
+    // Counting first and filling second avoids an array per token, which would double the memory.
+    const numberByToken = new Map<string, number>();
+    await forEachInSlices(documents, (document) => {
+      for (const token of new Set(listTokens(document))) {
+        numberByToken.set(token, (numberByToken.get(token) ?? 0) + 1);
       }
     });
 
-    const unsortedTokens = [...postingsByToken.keys()];
-    const tokens: string[] = [];
+    // Each token's count becomes the offset of its next posting.
+    const unsortedTokens = [...numberByToken.keys()];
+    const tokens = new Array<string>(unsortedTokens.length);
     const postingOffsets = new Uint32Array(unsortedTokens.length + 1);
-    const postings = new Uint32Array(postingCount);
-    let offset = 0;
+    let postingCount = 0;
     await forEachInSlices(await sortIndexesByText(unsortedTokens), (unsortedIndex, tokenIndex) => {
       const token = unsortedTokens[unsortedIndex] ?? '';
-      const tokenPostings = postingsByToken.get(token) ?? [];
-      tokens.push(token);
-      postings.set(tokenPostings, offset);
-      offset += tokenPostings.length;
-      postingOffsets[tokenIndex + 1] = offset;
+      const tokenPostingCount = numberByToken.get(token) ?? 0;
+      numberByToken.set(token, postingCount);
+      postingCount += tokenPostingCount;
+      tokens[tokenIndex] = token;
+      postingOffsets[tokenIndex + 1] = postingCount;
+    });
+
+    const postings = new Uint32Array(postingCount);
+    await forEachInSlices(documents, (document, documentIndex) => {
+      for (const token of new Set(listTokens(document))) {
+        const offset = numberByToken.get(token) ?? 0;
+        postings[offset] = documentIndex;
+        numberByToken.set(token, offset + 1);
+      }
     });
     return new InvertedIndex(tokens, postingOffsets, postings);
   }

@@ -23,6 +23,7 @@ function buildDocument(
 const index = await SearchIndex.build([
   buildDocument('set', '5001-1', 'Falcon Poster', { theme: 'Gear', pieces: 9000 }),
   buildDocument('part', '90001', 'Falcon Wing'),
+  buildDocument('part', '90002', 'Torso with Spider-Man Print'),
   buildDocument('minifig', 'fig-014655', 'Falcon Knight'),
   buildDocument('set', '7965-1', 'Millennium Falcon', { pieces: 1254, year: 2011 }),
   buildDocument('set', '75192-1', 'Millennium Falcon', {
@@ -64,6 +65,7 @@ describe('matching', () => {
     ['a name without its apostrophe', 'lion knights castle', '10305-1'],
     ['a joined compound', 'xwing', '75355-1'],
     ['a joined compound with digits', 'r2d2', '75308-1'],
+    ['a hyphenated word in a part name', 'spiderman torso', '90002'],
     ['a split compound', 'star fighter', '75355-1'],
     ['an unfinished compound', 'starwa', '75192-1'],
     ['a theme name', 'starwars falcon', '75192-1'],

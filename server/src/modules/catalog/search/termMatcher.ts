@@ -39,7 +39,7 @@ export class TermMatcher {
   static async build(documents: readonly SearchDocument[]): Promise<TermMatcher> {
     return new TermMatcher(
       await InvertedIndex.build(documents, listWords),
-      await InvertedIndex.build(documents, (document) => listCompounds(listWords(document))),
+      await InvertedIndex.build(documents, listCompounds),
       await InvertedIndex.build(documents, listNumberTokens),
       new Int32Array(documents.length),
     );
@@ -116,8 +116,19 @@ function listWords({ item, subthemes }: SearchDocument): string[] {
   return tokenize(`${item.name}, ${item.theme ?? ''}, ${subthemes ?? ''}`);
 }
 
-/** Joins each word to the next, so that "xwing" finds "X-Wing" and "r2d2" finds "R2-D2". */
-function listCompounds(words: readonly string[]): string[] {
+/**
+ * Lets "starwars" find "Star Wars" and "r2d2" find "R2-D2". Part names are long descriptions, so
+ * only their hyphenated words are joined.
+ */
+function listCompounds(document: SearchDocument): string[] {
+  if (document.item.type !== 'part') {
+    return joinAdjacentWords(listWords(document));
+  }
+  const hyphenatedTexts = document.item.name.split(' ').filter((text) => text.includes('-'));
+  return hyphenatedTexts.flatMap((text) => joinAdjacentWords(tokenize(text)));
+}
+
+function joinAdjacentWords(words: readonly string[]): string[] {
   return words.flatMap((word, index) => {
     const nextWord = words[index + 1];
     return nextWord === undefined || /^\d/.test(word) ? [] : [word + nextWord];
