@@ -13,6 +13,8 @@ import {
 import { getCachedAt } from '@/redux/api/getCachedAt';
 import { selectKnownItem } from '@/redux/selectors/selectKnownItem';
 
+export type CatalogItemRequest = ReturnType<typeof useCatalogItem>;
+
 /** Keeps contents and ranges out of the records that store an item. */
 function toItemSummary(item: ItemSummary): ItemSummary {
   const { id, type, number, name, theme, year, pieces, imageUrl } = item;

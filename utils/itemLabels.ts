@@ -1,4 +1,5 @@
 import type { ItemSummary, ItemType } from '@/redux/api/generated/studshelfApi';
+import { formatItemNumber } from '@/utils/formatItemNumber';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatCount } from '@/utils/numbers';
 
@@ -14,4 +15,9 @@ export function describeItem({ type, theme, pieces }: ItemSummary): string {
     return joinDetails([theme, pieces ? formatCount(pieces, 'piece') : null]);
   }
   return joinDetails([ITEM_TYPE_LABELS[type], theme]);
+}
+
+/** "Set 10497". */
+export function formatItemTitle(item: ItemSummary): string {
+  return `${ITEM_TYPE_LABELS[item.type]} ${formatItemNumber(item)}`;
 }

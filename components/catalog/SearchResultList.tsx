@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { CatalogItemRow } from '@/components/catalog/CatalogItemRow';
@@ -51,9 +51,18 @@ function SearchPlaceholder({ search, emptyActions, imageSize }: SearchResultList
 export function SearchResultList(props: SearchResultListProps) {
   const { search, onSelect, header, imageSize, contentContainerStyle } = props;
   const { results, paging, retry } = search;
+  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+  const hasResults = results !== undefined;
+
+  useEffect(() => {
+    if (!hasResults) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [hasResults]);
 
   return (
     <FlashList
+      ref={listRef}
       data={results?.items ?? NO_ITEMS}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -10,7 +10,7 @@ export type CatalogSearchParams = Omit<SearchCatalogApiArg, 'cursor'>;
 
 type Cursor = string | null;
 
-const CURSOR_PAGING = {
+export const CURSOR_PAGING = {
   initialPageParam: null,
   getNextPageParam: ({ nextCursor }: { nextCursor: Cursor }) => nextCursor,
 };
