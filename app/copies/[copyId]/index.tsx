@@ -1,0 +1,1 @@
+export { EditCopyScreen as default } from '@/screens/copyEditor/EditCopyScreen';

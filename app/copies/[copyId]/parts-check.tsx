@@ -1,0 +1,1 @@
+export { PartsCheckScreen as default } from '@/screens/partsCheck/PartsCheckScreen';

@@ -1,0 +1,1 @@
+export { NewCopyScreen as default } from '@/screens/copyEditor/NewCopyScreen';
