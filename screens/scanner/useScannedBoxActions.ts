@@ -1,11 +1,12 @@
-import type { ToastOptions } from '@/components/feedback/Toast';
+import { compact } from 'es-toolkit';
+
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useAddedCopiesToast } from '@/hooks/useAddedCopiesToast';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { selectWishlistEntries } from '@/redux/selectors/records';
 import { boxesRemoved, boxesRestored } from '@/redux/slices/scanSessionSlice';
-import { deleteCopies, deleteWishlistEntries, saveCopies } from '@/redux/sync/saveRecords';
-import type { Copy, CopyDraft } from '@/types/records';
+import { saveCopies } from '@/redux/sync/saveRecords';
+import type { CopyDraft } from '@/types/records';
 import type { ScannedBox } from '@/types/scanner';
 import { formatCount } from '@/utils/numbers';
 
@@ -14,45 +15,27 @@ function toSealedCopy({ entry }: ScannedBox): CopyDraft {
 }
 
 export function useScannedBoxActions() {
-  const { dispatch, getState } = useAppStore();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
+  const showAddedCopiesToast = useAddedCopiesToast();
   const requireSignIn = useRequireSignIn();
 
-  function showSaveFailure() {
-    showToast({ tone: 'danger', message: "Couldn't save on this phone. Try again." });
-  }
-
-  async function undoAddition(boxes: ScannedBox[], copies: Copy[]) {
-    await dispatch(deleteCopies(copies.map(({ id }) => id)));
-    dispatch(boxesRestored(boxes));
-  }
-
-  function getFollowUpAction(boxes: ScannedBox[], copies: Copy[]): ToastOptions['action'] {
-    const itemIds = new Set(boxes.flatMap(({ entry }) => [entry.item.id, entry.boxedSet?.id]));
-    const wishlistEntryIds = selectWishlistEntries(getState())
-      .filter(({ itemId }) => itemIds.has(itemId))
-      .map(({ id }) => id);
-    if (wishlistEntryIds.length === 0) {
-      return { label: 'Undo', onPress: () => undoAddition(boxes, copies).catch(showSaveFailure) };
-    }
-    return {
-      label: 'Remove from wishlist',
-      onPress: () => dispatch(deleteWishlistEntries(wishlistEntryIds)).catch(showSaveFailure),
-    };
-  }
-
   async function saveSealedCopies(boxes: ScannedBox[]) {
-    const copies = await dispatch(saveCopies(boxes.map(toSealedCopy)));
+    try {
+      await dispatch(saveCopies(boxes.map(toSealedCopy)));
+    } catch {
+      showToast({ tone: 'danger', message: "Couldn't save on this phone. Try again." });
+      return;
+    }
     dispatch(boxesRemoved(boxes));
-    showToast({
-      message: `Added ${formatCount(copies.length, 'sealed copy', 'sealed copies')}`,
-      action: getFollowUpAction(boxes, copies),
-    });
+    showAddedCopiesToast(
+      `Added ${formatCount(boxes.length, 'sealed copy', 'sealed copies')}`,
+      compact(boxes.flatMap(({ entry }) => [entry.item.id, entry.boxedSet?.id])),
+    );
   }
 
-  /** The boxes leave the tray only after their copies are stored. */
   function addSealedCopies(boxes: ScannedBox[]) {
-    requireSignIn(() => saveSealedCopies(boxes).catch(showSaveFailure));
+    requireSignIn(() => saveSealedCopies(boxes));
   }
 
   function clearBoxes(boxes: ScannedBox[]) {
