@@ -1,0 +1,1 @@
+export { BlockedBuildersScreen as default } from '@/screens/blocked-builders/BlockedBuildersScreen';

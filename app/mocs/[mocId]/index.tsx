@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { MocDetailScreen } from '@/screens/moc-detail/MocDetailScreen';
+
+export default function MocDetailRoute() {
+  const { mocId } = useLocalSearchParams<{ mocId: string }>();
+  return <MocDetailScreen mocId={mocId} />;
+}

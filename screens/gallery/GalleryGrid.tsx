@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
+import { loadNextPage, PagingFooter } from '@/components/catalog/PagingFooter';
+import { SPACING, useTheme } from '@/components/theme';
+
+import { GallerySkeleton } from './GallerySkeleton';
+import { GalleryTile } from './GalleryTile';
+import { getColumnCount, TILE_PADDING } from './gridMetrics';
+import type { GallerySearch } from './useGallerySearch';
+
+interface GalleryGridProps {
+  search: GallerySearch;
+  /** Shown while there are no items. */
+  placeholder: ReactElement;
+}
+
+export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
+  const { items, paging, isCached, isError, isRefreshing, refresh } = search;
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const banner = items && (
+    <View style={styles.banner}>
+      <ConnectionBanner
+        message="Showing your last results"
+        hasRequestFailed={isCached || isError}
+        onRetry={refresh}
+      />
+    </View>
+  );
+  return (
+    <FlashList
+      data={items}
+      numColumns={getColumnCount(width)}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <GalleryTile item={item} />}
+      ListHeaderComponent={banner}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={
+        paging.isFetchingNextPage ? (
+          <GallerySkeleton rowCount={1} />
+        ) : (
+          <PagingFooter paging={paging} />
+        )
+      }
+      onEndReached={() => loadNextPage(paging)}
+      onEndReachedThreshold={1}
+      // Otherwise a newly published MOC would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.primary} />
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.page - TILE_PADDING, paddingVertical: TILE_PADDING },
+  banner: { paddingHorizontal: TILE_PADDING, paddingVertical: SPACING.xxs },
+});

@@ -1,0 +1,29 @@
+import { sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
+
+import { usePartCoverage } from '@/hooks/usePartCoverage';
+import type { MocDetail, MocPart } from '@/redux/api/generated/studshelfApi';
+
+export interface MocPartListRow extends MocPart {
+  key: string;
+  /** Undefined for a guest, and until the part coverage has loaded. */
+  missingQuantity: number | undefined;
+}
+
+function getPartKey(itemId: string, colorId: number | null): string {
+  return `${itemId} ${colorId}`;
+}
+
+/** Returns the MOC's parts, most numerous first, with how many of each the user lacks. */
+export function useMocPartRows({ id, parts }: MocDetail): MocPartListRow[] {
+  const { coverage } = usePartCoverage({ mocId: id });
+  return useMemo(() => {
+    const missingQuantities = new Map(
+      coverage?.parts.map((row) => [getPartKey(row.item.id, row.colorId), row.missingQuantity]),
+    );
+    return sortBy(parts, [(part) => -part.quantity]).map((part) => {
+      const key = getPartKey(part.partItemId, part.colorId);
+      return { ...part, key, missingQuantity: missingQuantities.get(key) };
+    });
+  }, [coverage, parts]);
+}
