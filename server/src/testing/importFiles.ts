@@ -54,7 +54,7 @@ export function uploadImportFile(
   answers: Record<string, string> = {},
 ) {
   const form = new FormData();
-  form.set('file', new File([content], 'upload'));
+  form.set('file', new File([Buffer.from(content)], 'upload'));
   for (const [field, option] of Object.entries(answers)) {
     form.set(field, option);
   }
@@ -101,7 +101,10 @@ export function buildWorkbook(rowsByWorksheet: Record<string, WorkbookCell[][]>)
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
     ...Object.fromEntries(
-      names.map((name) => [`xl/${name}.xml`, formatWorksheet(rowsByWorksheet[name])]),
+      Object.entries(rowsByWorksheet).map(([name, rows]) => [
+        `xl/${name}.xml`,
+        formatWorksheet(rows),
+      ]),
     ),
   });
 }
