@@ -29,6 +29,8 @@ const MONTH_NAMES = [
 const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?$/;
 const COMPACT = /^((?:19|20)\d{2})(\d{2})(\d{2})$/;
+// A spreadsheet shows a date that has lost its format as days since 30 December 1899.
+const SPREADSHEET_SERIAL = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 const YEAR_LAST = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-. ]+([a-z]{3,})[-., ]+(\d{4}|\d{2})$/;
 const MONTH_NAME_THEN_DAY = /^([a-z]{3,})[-. ]+(\d{1,2})(?:st|nd|rd|th)?[-, ]+(\d{4}|\d{2})$/;
@@ -76,6 +78,11 @@ function readInBothOrders(text: string): Record<DateOrder, string | null> {
 }
 
 function readUnambiguousDate(dateText: string): string | null {
+  if (SPREADSHEET_SERIAL.test(dateText)) {
+    return new Date(Date.UTC(1899, 11, 30 + Number.parseInt(dateText, 10)))
+      .toISOString()
+      .slice(0, 10);
+  }
   const yearFirst = YEAR_FIRST.exec(dateText) ?? COMPACT.exec(dateText);
   if (yearFirst) {
     const [, year = '', month, day] = yearFirst;

@@ -141,6 +141,14 @@ describe('a spreadsheet', () => {
     ]);
   });
 
+  it('is read with full-width characters and no-break spaces', async () => {
+    const { rows } = await previewFile(
+      'Number,Paid（ＥＵＲ）,Location\n１０３１２,5,Top\u00A0shelf',
+    );
+
+    expect(rows).toMatchObject([{ purchaseCurrency: 'EUR', location: 'Top shelf' }]);
+  });
+
   it('never gains a condition that it does not state', async () => {
     const { rows } = await previewFile('Number,Qty\n10312,1');
 

@@ -63,7 +63,7 @@ function listUnusedColumns({ layout, headerCells, rows }: SourceTable, context: 
   if (layout.format !== 'spreadsheet') {
     return [];
   }
-  const usedIndexes = new Set(Object.values(context.columns));
+  const usedIndexes = new Set(context.columnIndexes.values());
   return headerCells
     .slice(0, MAX_LISTED_COLUMN_COUNT)
     .map((cell) => cell.trim())

@@ -48,12 +48,13 @@ export function detectLayout(cells: readonly string[]): Layout {
 
 /** Returns the currencies that a header such as "Price paid (EUR)" can mean. */
 export function getHeaderCurrencies(cell: string): readonly string[] {
-  return cell.split(WORD_SEPARATOR).flatMap(parseCurrency);
+  return cell.normalize('NFKC').split(WORD_SEPARATOR).flatMap(parseCurrency);
 }
 
 /** Reduces "Price paid in EUR" and "Price paid (each)" to "Price paid", and "Set #" to "Set no". */
 function getColumnName(cell: string): string {
   return cell
+    .normalize('NFKC')
     .replace(/\([^()]*\)/g, '')
     .replace('#', ' no')
     .split(WORD_SEPARATOR)

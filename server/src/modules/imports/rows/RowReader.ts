@@ -32,21 +32,27 @@ export class RowReader {
 
   /** Returns a number, date or keyword, or '' for an empty cell or a placeholder such as "n/a". */
   getValue(column: Column): string {
-    const cell = getCell(this.row, this.context.columns[column]);
+    const cell = getCell(this.row, this.context.columnIndexes.get(column));
+    if (cell === '') {
+      return '';
+    }
     // Spreadsheets keep a number as text by writing '0012 or ="0012".
-    const value = cell.replace(/^'|^="(.*)"$/, '$1');
+    const value = cell.normalize('NFKC').replace(/^'|^="(.*)"$/, '$1');
     return EMPTY_VALUE.test(value) ? '' : value;
   }
 
   /** Returns free text. Studshelf's own export is restored character for character. */
   getText(column: Column): string {
-    const columnIndex = this.context.columns[column];
+    const columnIndex = this.context.columnIndexes.get(column);
     if (columnIndex === undefined) {
       return '';
     }
     return this.isOwnExport
       ? unescapeCell(this.row.cells[columnIndex] ?? '')
-      : getCell(this.row, columnIndex).replace(CONTROL_CHARACTERS, '').normalize('NFC');
+      : getCell(this.row, columnIndex)
+          .replace(CONTROL_CHARACTERS, '')
+          .replaceAll('\u00A0', ' ')
+          .normalize('NFC');
   }
 
   /** Returns undefined for an empty cell, and for one that `parseValue` rejects with null. */
@@ -67,6 +73,6 @@ export class RowReader {
   }
 
   getHeaderCell(column: Column): string {
-    return this.context.headerCells[this.context.columns[column] ?? -1]?.trim() ?? '';
+    return this.context.headerCells[this.context.columnIndexes.get(column) ?? -1]?.trim() ?? '';
   }
 }

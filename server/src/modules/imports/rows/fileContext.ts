@@ -4,7 +4,7 @@ import { detectDecimalSeparator } from '../../../files/parseDecimal';
 import type { DecimalSeparator } from '../../../files/parseDecimal';
 import { getCell } from '../../../files/table';
 import type { Column } from '../formats/columnNames';
-import { readHeader } from '../formats/header';
+import { getHeaderCurrencies, readHeader } from '../formats/header';
 import type { Header } from '../formats/header';
 import type { SourceTable } from '../formats/sourceTable';
 import type { QuestionLog } from '../questionLog';
@@ -19,7 +19,10 @@ export const PRICE_COLUMNS = [
 export const DATE_COLUMNS = ['purchaseDate', 'soldAt'] as const;
 
 /** What the file as a whole says about how to read each of its rows. */
-export interface FileContext extends Header, Omit<SourceTable, 'rows'> {
+export interface FileContext extends Omit<SourceTable, 'rows'> {
+  columnIndexes: ReadonlyMap<string, number>;
+  itemType: Header['itemType'];
+  headerCurrencies: ReadonlyMap<Column, readonly string[]>;
   decimalSeparator: DecimalSeparator | null;
   dateOrder: DateOrder | null;
   questionLog: QuestionLog;
@@ -27,13 +30,24 @@ export interface FileContext extends Header, Omit<SourceTable, 'rows'> {
 
 export function createFileContext(table: SourceTable, questionLog: QuestionLog): FileContext {
   const { layout, headerCells, rows } = table;
-  const header = readHeader(headerCells, layout);
-  const listDistinctCells = (columns: readonly Column[]) =>
-    new Set(columns.flatMap((column) => rows.map((row) => getCell(row, header.columns[column]))));
+  const { columns, itemType } = readHeader(headerCells, layout);
+  const listDistinctCells = (valueColumns: readonly Column[]) =>
+    new Set(
+      valueColumns
+        .filter((column) => column in columns)
+        .flatMap((column) => rows.map((row) => getCell(row, columns[column]))),
+    );
   return {
-    ...header,
     layout,
     headerCells,
+    columnIndexes: new Map(Object.entries(columns)),
+    itemType,
+    headerCurrencies: new Map(
+      PRICE_COLUMNS.map((column) => [
+        column,
+        getHeaderCurrencies(headerCells[columns[column] ?? -1] ?? ''),
+      ]),
+    ),
     decimalSeparator:
       layout.decimalSeparator ?? detectDecimalSeparator(listDistinctCells(PRICE_COLUMNS)),
     dateOrder: detectDateOrder(listDistinctCells(DATE_COLUMNS)),

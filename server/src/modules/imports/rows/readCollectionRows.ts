@@ -12,6 +12,7 @@ const WISHLIST_STATUS = /^(?:wanted|want|wish ?list)\.?$/i;
 
 /** One line can list nothing, or owned copies that are new or used and a wish as well. */
 export function readCollectionRows(reader: RowReader): SourceRow[] {
+  const { lineNumber, cells } = reader.row;
   const reference = readItemReference(reader, null);
   const wishlistQuantity = readWishlistQuantity(reader);
   const isLot = reference.itemType === 'part';
@@ -23,7 +24,7 @@ export function readCollectionRows(reader: RowReader): SourceRow[] {
     const { details, errorCode } = isWishlist
       ? readWishlistDetails(reader)
       : readCopyDetails(reader, rowSize);
-    const row = { ...reader.row, reference, quantity, isWishlist, details, errorCode };
+    const row = { lineNumber, cells, reference, quantity, isWishlist, details, errorCode };
     if (hasUnsupportedItemType(reader)) {
       return { ...row, errorCode: 'unsupported_item_type' };
     }

@@ -24,14 +24,17 @@ const MAX_TEXT_LENGTHS = [
 ] as const;
 
 export function readCopyDetails(reader: RowReader, rowSize: RowSize): RowDetails {
-  const details: CopyDetails = {
-    ...readCondition(reader),
-    ...readTransactions(reader, rowSize),
-    location: reader.getText('location') || undefined,
-    missingPartsNote: reader.getText('missingPartsNote') || undefined,
-    missingParts: reader.read('missingParts', parseMissingParts),
-    createdAt: reader.read('createdAt', (text) => instantSchema.safeParse(text).data ?? null),
-  };
+  // Spreading these objects would take a third of the time of a large import.
+  const details: CopyDetails = Object.assign(
+    readCondition(reader),
+    readTransactions(reader, rowSize),
+    {
+      location: reader.getText('location') || undefined,
+      missingPartsNote: reader.getText('missingPartsNote') || undefined,
+      missingParts: reader.read('missingParts', parseMissingParts),
+      createdAt: reader.read('createdAt', (text) => instantSchema.safeParse(text).data ?? null),
+    },
+  );
   const lacksSaleDate = isMarkedSold(reader, details) && reader.getValue('soldAt') === '';
   const errorCode = lacksSaleDate ? 'missing_sale_date' : findUnreadableValueCode(reader);
   if (details.salePrice && (lacksSaleDate || reader.unreadableColumns.has('soldAt'))) {

@@ -4,6 +4,7 @@ import type { Column } from '../formats/columnNames';
 import type { RowReader } from './RowReader';
 
 const MAX_REFERENCE_LENGTH = 250;
+const CLEAN_IDENTIFIER = /^[\w-]{0,50}$/;
 
 const ITEM_TYPE_PATTERNS: [ItemType, RegExp][] = [
   // BrickLink's gear and books are sets in the catalog.
@@ -53,9 +54,11 @@ export function hasUnsupportedItemType(reader: RowReader): boolean {
 
 /** Undoes what people and spreadsheets do to a number: "#10312", "10312.0", "10312 – 1". */
 function normalizeIdentifier(text: string): string {
+  if (CLEAN_IDENTIFIER.test(text)) {
+    return text;
+  }
   return text
     .slice(0, MAX_REFERENCE_LENGTH)
-    .normalize('NFKC')
     .replace(/\p{Cc}/gu, '')
     .replace(/^(?:lego |set |#) ?/i, '')
     .replace(/ ?[-‐–—] ?/g, '-')

@@ -12,7 +12,8 @@ export function readPartRow(reader: RowReader): SourceRow {
   const quantity = readQuantity(reader);
   const isPart = reference.itemType === 'part' && !hasUnsupportedItemType(reader);
   return {
-    ...reader.row,
+    lineNumber: reader.row.lineNumber,
+    cells: reader.row.cells,
     reference,
     quantity,
     isWishlist: false,
@@ -22,8 +23,8 @@ export function readPartRow(reader: RowReader): SourceRow {
 }
 
 function readQuantity(reader: RowReader): number | null {
-  const { columns } = reader.context;
-  if (!('quantity' in columns || 'wishlistQuantity' in columns)) {
+  const { columnIndexes } = reader.context;
+  if (!columnIndexes.has('quantity') && !columnIndexes.has('wishlistQuantity')) {
     return 1;
   }
   const text = reader.getValue('quantity') || reader.getValue('wishlistQuantity');

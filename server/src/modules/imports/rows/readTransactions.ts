@@ -5,7 +5,6 @@ import { parseCurrency, parsePrice } from '../../../files/parsePrice';
 import type { ParseResult } from '../../../files/parseResult';
 import { currencyCodeSchema, DISPLAY_CURRENCIES, moneySchema } from '../../../http/schemas';
 import type { Column } from '../formats/columnNames';
-import { getHeaderCurrencies } from '../formats/header';
 import type { CopyDetails } from '../schemas';
 import { parseBoolean } from './RowReader';
 import type { RowReader } from './RowReader';
@@ -75,7 +74,7 @@ function readMoney(
   const candidateLists = [
     price.currencies,
     parseCurrency(currencyText),
-    getHeaderCurrencies(reader.getHeaderCell(priceColumn)),
+    reader.context.headerCurrencies.get(priceColumn) ?? [],
   ];
   const currency = ownCurrency ?? selectCurrency(reader, priceColumn, candidateLists);
   const amount = scalePrice(reader, rowSize, priceColumn, price.amount);
