@@ -1,5 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { etag } from 'hono/etag';
+import { etag, RETAINED_304_HEADERS } from 'hono/etag';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
@@ -8,6 +8,9 @@ import { createRouter, type Router } from '../../http/router';
 import { currencyQuerySchema } from '../../http/schemas';
 import { getValueRanges, listValueRanges } from '../valuation/valueRangeRepository';
 import { bagCodeEntrySchema, bagCodeTableSchema } from './routeSchemas';
+
+// A browser rejects a 304 without these.
+const CORS_HEADERS = ['access-control-allow-origin', 'access-control-expose-headers'];
 
 const getBagCodeRoute = createRoute({
   method: 'get',
@@ -24,7 +27,7 @@ const listBagCodesRoute = createRoute({
   method: 'get',
   path: '/catalog/bag-codes',
   operationId: 'listBagCodes',
-  middleware: etag({ weak: true }),
+  middleware: etag({ weak: true, retainedHeaders: [...RETAINED_304_HEADERS, ...CORS_HEADERS] }),
   request: { query: currencyQuerySchema },
   responses: {
     200: describeJsonResponse(bagCodeTableSchema, 'Every code, by series and box number'),
