@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
 import { useSession } from '@/hooks/useSession';
 import { useGetValuationQuery } from '@/redux/api/generated/studshelfApi';
+import { getCachedAt } from '@/redux/api/getCachedAt';
 import { indexValuation } from '@/utils/valuation';
 
 /** Offline, `valuation` is the last stored one. Until there is one, it has no ranges. */
@@ -22,7 +23,8 @@ export function useValuation() {
     valuation,
     isLoaded: currentData !== undefined,
     isLoading: isFetching && !currentData,
-    isError,
+    /** Also true when a stored valuation replaces that of a failed request. */
+    isError: isError || getCachedAt(currentData) !== null,
     refetch,
   };
 }

@@ -1,4 +1,5 @@
 import type { Copy } from '@/types/records';
+import { formatCount, formatNumber } from '@/utils/numbers';
 import {
   getCopyValue,
   getPurchaseAmount,
@@ -77,4 +78,9 @@ export function calculateSalesTotals(
     proceeds: sumAmounts(soldCopies, (copy) => getSaleAmount(copy, valuation)),
     gain: sumAmounts(soldCopies, (copy) => getRealizedGain(copy, valuation)),
   };
+}
+
+/** "38 of 42 copies". */
+export function formatCoverage(coveredCount: number, copyCount: number): string {
+  return `${formatNumber(coveredCount)} of ${formatCount(copyCount, 'copy', 'copies')}`;
 }

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ItemImage } from '@/components/artwork/ItemImage';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { AppText } from '@/components/primitives/AppText';
+import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
+import { formatItemNumber } from '@/utils/formatItemNumber';
+
+interface ItemHeadingProps {
+  item: ItemSummary;
+  /** Follows the item's number. */
+  detail: string;
+  imageSize?: number;
+  amountText?: string | null;
+  /** Shown under `amountText`. */
+  children?: ReactNode;
+}
+
+/** An item's image, name and number, with an amount at the end of the row. */
+export function ItemHeading({
+  item,
+  detail,
+  imageSize = 60,
+  amountText,
+  children,
+}: ItemHeadingProps) {
+  return (
+    <Row gap="lg" style={styles.heading}>
+      <ItemImage item={item} size={imageSize} />
+      <Column gap="xxs" flex={1}>
+        <AppText variant="title3" numberOfLines={2}>
+          {item.name}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          <AppText variant="caption" weight="bold" color="accentText">
+            {formatItemNumber(item)}
+          </AppText>
+          {detail !== '' && ` · ${detail}`}
+        </AppText>
+      </Column>
+      <Column gap="xxs" align="flex-end" style={styles.amounts}>
+        {amountText ? (
+          <AppText weight="extrabold" align="right">
+            {amountText}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+  amounts: { maxWidth: '40%' },
+});

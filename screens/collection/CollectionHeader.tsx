@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { AccountButton } from '@/components/account/AccountButton';
+import { StatTiles } from '@/components/cards/StatTiles';
+import { ProgressBar } from '@/components/feedback/ProgressBar';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { AppText } from '@/components/primitives/AppText';
+import { IconButton } from '@/components/primitives/IconButton';
+import { SIZE } from '@/components/theme';
+import { ValueBadges } from '@/components/values/ValueBadges';
+import type { ValuationIndex } from '@/utils/valuation';
+
+import { CollectionMenuButton } from './CollectionMenuButton';
+import type { SegmentSummary } from './segmentSummary';
+
+interface CollectionHeaderProps {
+  /** Null for an empty segment. */
+  summary: SegmentSummary | null;
+  subtitle: string | undefined;
+  isFiltered: boolean;
+  isValuationLoading: boolean;
+  valuation: ValuationIndex;
+  onStartSelection: (() => void) | undefined;
+}
+
+// A longer total does not fit a narrow phone at the display size.
+const MAX_DISPLAY_LENGTH = 16;
+
+export function CollectionHeader({
+  summary,
+  subtitle,
+  isFiltered,
+  isValuationLoading,
+  valuation,
+  onStartSelection,
+}: CollectionHeaderProps) {
+  const headline = isValuationLoading ? 'Valuing…' : (summary?.headline ?? 'No value yet');
+  return (
+    <ScreenHeader
+      variant="tab"
+      title="Collection"
+      subtitle={subtitle}
+      trailing={
+        <>
+          <IconButton
+            variant="header"
+            icon="stats-chart-outline"
+            label="Insights"
+            onPress={() => router.push('/insights')}
+          />
+          <CollectionMenuButton onStartSelection={onStartSelection} />
+          <AccountButton />
+        </>
+      }
+    >
+      {summary && (
+        <Column gap="lg">
+          <View>
+            <Row gap="sm" isWrapping style={styles.labelRow}>
+              <AppText variant="overline" color="onHeaderMuted" style={styles.label}>
+                {isFiltered ? `${summary.label} · filtered` : summary.label}
+              </AppText>
+              {summary.isMarketValue && (
+                <ValueBadges
+                  computedAt={valuation.computedAt}
+                  hasSampleData={valuation.hasSampleData}
+                />
+              )}
+            </Row>
+            <AppText
+              variant={headline.length > MAX_DISPLAY_LENGTH ? 'title1' : 'display'}
+              color="onHeader"
+            >
+              {headline}
+            </AppText>
+            <Row gap="lg">
+              <AppText variant="bodySmall" color="onHeaderMuted" style={styles.coverage}>
+                {summary.coverageText}
+              </AppText>
+              <Column flex={1} aria-hidden>
+                <ProgressBar
+                  fraction={summary.coverageFraction}
+                  label={summary.coverageText}
+                  isOnHeader
+                />
+              </Column>
+            </Row>
+          </View>
+          <StatTiles stats={summary.stats} isOnHeader />
+        </Column>
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelRow: { minHeight: SIZE.badge },
+  label: { flexGrow: 1, flexShrink: 1 },
+  coverage: { flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
+
+export const SORT_OPTIONS = [
+  { value: 'recent', label: 'Most recent' },
+  { value: 'value', label: 'Highest value' },
+  { value: 'name', label: 'Name' },
+  { value: 'number', label: 'Number' },
+  { value: 'year', label: 'Newest release' },
+] as const;
+
+export type SortOrder = (typeof SORT_OPTIONS)[number]['value'];
+
+export interface SortFields {
+  item: ItemSummary;
+  /** An ISO 8601 date or instant. */
+  date: string;
+  amount: number | null;
+}
+
+// Sorting by a key avoids Intl.Collator, which crosses into native code for each comparison on Hermes.
+const SORT_KEY_GETTERS: Record<SortOrder, (fields: SortFields) => number | string> = {
+  recent: ({ date }) => -Date.parse(date),
+  value: ({ amount }) => -(amount ?? -1),
+  name: ({ item }) => item.name.normalize('NFD').toLowerCase(),
+  number: ({ item }) => item.number.replace(/\d+/g, (digits) => digits.padStart(10, '0')),
+  year: ({ item }) => -(item.year ?? 0),
+};
+
+export function compareKeys(first: number | string, second: number | string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Entries without a value or a year come last. Ties keep one order, by item number. */
+export function sortEntries<Entry extends SortFields>(
+  entries: readonly Entry[],
+  sortOrder: SortOrder,
+): Entry[] {
+  const getSortKey = SORT_KEY_GETTERS[sortOrder];
+  return entries
+    .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
+    .sort(
+      (first, second) =>
+        compareKeys(first.sortKey, second.sortKey) ||
+        compareKeys(first.entry.item.number, second.entry.item.number),
+    )
+    .map(({ entry }) => entry);
+}
