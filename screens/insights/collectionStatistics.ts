@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import type { Copy } from '@/types/records';
 import {
@@ -62,14 +62,7 @@ function getThemeLabel({ item }: Copy): string {
 
 /** Returns the most valuable themes, and then the rest as one row. */
 function calculateThemeValues(valuedCopies: ValuedCopy[]): ThemeValue[] {
-  const copiesByTheme = new Map<string, ValuedCopy[]>();
-  for (const valuedCopy of valuedCopies) {
-    const label = getThemeLabel(valuedCopy.copy);
-    const themeCopies = copiesByTheme.get(label) ?? [];
-    themeCopies.push(valuedCopy);
-    copiesByTheme.set(label, themeCopies);
-  }
-  const themes = [...copiesByTheme]
+  const themes = Object.entries(groupBy(valuedCopies, ({ copy }) => getThemeLabel(copy)))
     .map(([label, themeCopies]) => ({
       label,
       value: sumValues(themeCopies),

@@ -1,7 +1,8 @@
+import { chunk, groupBy } from 'es-toolkit';
+
 import type { Transaction } from '../../db/database';
 import { upsertRows } from '../../db/upsertRows';
 import { DISPLAY_CURRENCIES } from '../../http/schemas';
-import { appendToGroup } from '../catalog/appendToGroup';
 import { getUtcDate } from './calendarDates';
 import { convertPrice, listOfferedCurrencies, type RateTable } from './currencyConversion';
 import { loadRateTable } from './exchangeRateRepository';
@@ -20,14 +21,6 @@ export interface RecomputationSummary {
   saleCount: number;
   /** Sales that are left out of at least one display currency for lack of an exchange rate. */
   unconvertedSaleCount: number;
-}
-
-function groupSalesByItemId(sales: Sale[]): Map<string, Sale[]> {
-  const salesByItemId = new Map<string, Sale[]>();
-  for (const sale of sales) {
-    appendToGroup(salesByItemId, sale.itemId, sale);
-  }
-  return salesByItemId;
 }
 
 function buildRangeRows(
@@ -58,11 +51,10 @@ export async function recomputeValues(
   const summary = { itemCount: 0, saleCount: 0, unconvertedSaleCount: 0 };
 
   await transaction.delete(valueRanges);
-  for (let offset = 0; offset < itemIds.length; offset += ITEM_BATCH_SIZE) {
-    const itemIdBatch = itemIds.slice(offset, offset + ITEM_BATCH_SIZE);
+  for (const itemIdBatch of chunk(itemIds, ITEM_BATCH_SIZE)) {
     const sales = await listSales(transaction, itemIdBatch, windows.long);
-    const rows = [...groupSalesByItemId(sales)].flatMap(([itemId, itemSales]) =>
-      buildRangeRows(itemId, itemSales, windows, rateTable),
+    const rows = Object.entries(groupBy(sales, (sale) => sale.itemId)).flatMap(
+      ([itemId, itemSales]) => buildRangeRows(itemId, itemSales, windows, rateTable),
     );
     await upsertRows(transaction, valueRanges, rows);
     summary.itemCount += itemIdBatch.length;

@@ -1,13 +1,13 @@
 import type { RowDataPacket } from 'mysql2/promise';
 
-import { decodeUuid, encodeUuid } from '../../db/columns';
+import { encodeUuid } from '../../db/columns';
 import type { Database } from '../../db/database';
 import type { DisplayCurrency } from '../../http/schemas';
 import { formatAmount } from './amounts';
 import { convertPrice } from './currencyConversion';
 import type { RateTableGetter } from './rateTableCache';
 import type { ConvertedPrice, Valuation } from './schemas';
-import { readStoredRanges } from './valueRangeRepository';
+import { getLastComputationTime, listUserItemRanges } from './valueRangeRepository';
 
 interface ValuationQuery {
   userId: string;
@@ -15,24 +15,7 @@ interface ValuationQuery {
   currentDate: string;
 }
 
-interface ItemIdRow extends RowDataPacket {
-  item_id: Buffer;
-}
-
 type PriceRow = RowDataPacket & Omit<ConvertedPrice, 'convertedAmount'>;
-
-async function readUserRanges(database: Database, { userId, currency }: ValuationQuery) {
-  const [rows] = await database.$client.query<ItemIdRow[]>(
-    `SELECT item_id FROM copies WHERE user_id = ?
-     UNION SELECT item_id FROM wishlist_entries WHERE user_id = ?`,
-    [encodeUuid(userId), encodeUuid(userId)],
-  );
-  return readStoredRanges(
-    database,
-    rows.map((row) => decodeUuid(row.item_id)),
-    currency,
-  );
-}
 
 async function convertUserPrices(
   database: Database,
@@ -67,9 +50,15 @@ export async function getUserValuation(
   query: ValuationQuery,
   getRateTable: RateTableGetter,
 ): Promise<Valuation> {
-  const [storedRanges, convertedPrices] = await Promise.all([
-    readUserRanges(database, query),
+  const [computedAt, items, convertedPrices] = await Promise.all([
+    getLastComputationTime(database),
+    listUserItemRanges(database, query.userId, query.currency),
     convertUserPrices(database, query, getRateTable),
   ]);
-  return { currency: query.currency, ...storedRanges, convertedPrices };
+  return {
+    currency: query.currency,
+    computedAt: computedAt?.toISOString() ?? null,
+    items,
+    convertedPrices,
+  };
 }

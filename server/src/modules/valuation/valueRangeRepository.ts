@@ -4,42 +4,25 @@ import { decodeUuid, encodeUuid } from '../../db/columns';
 import type { Database, QueryExecutor } from '../../db/database';
 import type { DisplayCurrency } from '../../http/schemas';
 import { RANGES_WITHOUT_SALES } from './rangeCalculation';
-import type { GradeRange, Valuation, ValueRange } from './schemas';
+import type { GradeRange, ItemValuation, ValueRange } from './schemas';
 import { valueComputations } from './tables';
 
-interface StoredRangeRow extends RowDataPacket {
-  computed_at: Date;
+// Ranges are read with the driver, because Drizzle's row mapping costs more than these queries.
+
+interface RangeRow extends RowDataPacket {
   item_id: Buffer | null;
   grade_ranges: string | null;
 }
 
-type StoredRanges = Pick<Valuation, 'computedAt' | 'items'>;
-
-/**
- * Reads the ranges and their time in one statement, so that both come from one computation.
- * Uses the driver directly, because Drizzle's row mapping costs more than the query.
- */
-export async function readStoredRanges(
-  database: Database,
-  itemIds: readonly string[],
-  currency: DisplayCurrency,
-): Promise<StoredRanges> {
-  const [rows] = await database.$client.query<StoredRangeRow[]>(
-    `SELECT computed_at, item_id, grade_ranges FROM value_computations
-     LEFT JOIN value_ranges ON currency = ? AND item_id IN (?)`,
-    [currency, itemIds.length > 0 ? itemIds.map(encodeUuid) : null],
+function parseRangeRows(rows: RangeRow[]): ItemValuation[] {
+  return rows.flatMap((row) =>
+    row.item_id === null || row.grade_ranges === null
+      ? []
+      : {
+          itemId: decodeUuid(row.item_id),
+          valueRanges: JSON.parse(row.grade_ranges) as GradeRange[],
+        },
   );
-  return {
-    computedAt: rows[0]?.computed_at.toISOString() ?? null,
-    items: rows.flatMap((row) =>
-      row.item_id === null || row.grade_ranges === null
-        ? []
-        : {
-            itemId: decodeUuid(row.item_id),
-            valueRanges: JSON.parse(row.grade_ranges) as GradeRange[],
-          },
-    ),
-  };
 }
 
 /** Returns both grades' ranges for every id in `itemIds`, whether or not the item has sales. */
@@ -48,8 +31,15 @@ export async function listValueRanges(
   itemIds: readonly string[],
   currency: DisplayCurrency,
 ): Promise<Map<string, ValueRange[]>> {
-  const { computedAt, items } = await readStoredRanges(database, itemIds, currency);
-  const rangesByItemId = new Map(items.map((item) => [item.itemId, item.valueRanges]));
+  const [rows] = await database.$client.query<(RangeRow & { computed_at: Date })[]>(
+    `SELECT computed_at, item_id, grade_ranges FROM value_computations
+     LEFT JOIN value_ranges ON currency = ? AND item_id IN (?)`,
+    [currency, itemIds.length > 0 ? itemIds.map(encodeUuid) : null],
+  );
+  const computedAt = rows[0]?.computed_at.toISOString() ?? null;
+  const rangesByItemId = new Map(
+    parseRangeRows(rows).map((item) => [item.itemId, item.valueRanges]),
+  );
   return new Map(
     itemIds.map((itemId) => [
       itemId,
@@ -69,6 +59,23 @@ export async function getValueRanges(
 ): Promise<ValueRange[]> {
   const rangesByItemId = await listValueRanges(database, [itemId], currency);
   return [...rangesByItemId.values()].flat();
+}
+
+/** Returns the ranges of the items with sales among the user's copies and wishlist entries. */
+export async function listUserItemRanges(
+  database: Database,
+  userId: string,
+  currency: DisplayCurrency,
+): Promise<ItemValuation[]> {
+  // STRAIGHT_JOIN keeps MySQL from scanning a currency's ranges on stale table statistics.
+  const [rows] = await database.$client.query<RangeRow[]>(
+    `SELECT value_ranges.item_id, grade_ranges
+     FROM (SELECT item_id FROM copies WHERE user_id = ?
+           UNION SELECT item_id FROM wishlist_entries WHERE user_id = ?) AS user_items
+     STRAIGHT_JOIN value_ranges ON currency = ? AND value_ranges.item_id = user_items.item_id`,
+    [encodeUuid(userId), encodeUuid(userId), currency],
+  );
+  return parseRangeRows(rows);
 }
 
 export async function getLastComputationTime(executor: QueryExecutor): Promise<Date | null> {
