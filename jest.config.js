@@ -13,11 +13,13 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/package.json'],
+  modulePathIgnorePatterns: ['<rootDir>/server/(?!openapi.json)', '<rootDir>/dev/package.json'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     // The React Native build needs XMLHttpRequest, which Jest lacks.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    // Metro uses the source too. Worklets in the CommonJS build capture all of react-native.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
 };
 

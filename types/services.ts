@@ -79,7 +79,7 @@ export interface PhotoPicker {
 
 export interface PhotoResizer {
   /** Resolves with a JPEG. Rejects when the device cannot decode `photo`. */
-  resizePhoto(photo: PickedPhoto, maxLongEdge: number): Promise<PickedPhoto>;
+  resizePhoto(photo: Pick<PickedPhoto, 'uri' | 'name'>, maxLongEdge: number): Promise<PickedPhoto>;
 }
 
 export interface DocumentPicker {
@@ -151,6 +151,7 @@ export interface DatePickerProps {
 export interface PdfViewerProps {
   /** A local file: see `FileStorage.downloadTemporaryFile`. */
   fileUri: string;
+  onPageChange(position: { pageNumber: number; pageCount: number }): void;
   onError(): void;
 }
 

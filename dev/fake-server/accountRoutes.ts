@@ -43,6 +43,11 @@ export function createAccountRoutes(state: FakeState) {
       account.user = { ...account.user, ...(await context.req.json()) };
       return context.json(account.user);
     })
+    .put('/me/rules-acceptance', (context) => {
+      const account = requireAccount(state, context);
+      account.user = { ...account.user, rulesAcceptedAt: new Date().toISOString() };
+      return context.json(account.user);
+    })
     .put('/me/password', async (context) => {
       const account = requireAccount(state, context);
       const { currentPassword, newPassword } = await context.req.json();

@@ -16,6 +16,9 @@ export interface FakeRecord extends Record<string, unknown> {
   id: string;
   updatedAt: string;
   deletedAt?: string | null;
+  itemId?: string;
+  parts?: { partItemId: string }[];
+  missingParts?: { itemId: string }[];
 }
 
 export interface StoredRecord {
@@ -30,6 +33,7 @@ export interface StoredFile {
   ownerId: string;
   mediaRole: string;
   mimeType: string;
+  sizeBytes: number;
 }
 
 export type FakeState = ReturnType<typeof createFakeState>;

@@ -28,6 +28,7 @@ export function createMediaRoutes(state: FakeState, mediaDirectory: string) {
         ownerId: String(ownerId),
         mediaRole: String(mediaRole),
         mimeType: file.type,
+        sizeBytes: file.size,
       });
       markOwnerChanged(String(ownerId));
       return context.json({ storageKey: id }, 201);
@@ -35,7 +36,7 @@ export function createMediaRoutes(state: FakeState, mediaDirectory: string) {
     .get('/media/:key', async (context) => {
       const key = context.req.param('key');
       const file = state.filesByKey.get(key);
-      if (file?.userId !== requireAccount(state, context).user.id) {
+      if (!file || file.userId !== requireAccount(state, context).user.id) {
         throw createHttpError(404, 'not_found');
       }
       const content = new Uint8Array(await readFile(getFilePath(key)));

@@ -6,21 +6,12 @@ import {
   type FakeRecord,
   type FakeState,
 } from '@/dev/fake-server/fakeState';
+import { serializeRecord } from '@/dev/fake-server/serializeRecord';
 
 const RESOURCE_PATHS = ['/copies', '/mocs', '/wishlist'];
 
 export function createRecordRoutes(state: FakeState) {
   const routes = new Hono();
-
-  function serializeRecord(record: FakeRecord) {
-    return {
-      item: state.itemsById.get(String(record.itemId)),
-      photos: [],
-      instructions: [],
-      deletedAt: null,
-      ...record,
-    };
-  }
 
   function applyRecord(userId: string, resourcePath: string, input: FakeRecord) {
     const { id, updatedAt, deletedAt } = input;
@@ -29,13 +20,17 @@ export function createRecordRoutes(state: FakeState) {
       return { id, status: 'rejected', ...createErrorBody('forbidden') };
     }
     if (stored && stored.record.updatedAt >= updatedAt) {
-      return { id, status: 'superseded', record: serializeRecord(stored.record) };
+      return {
+        id,
+        status: 'superseded',
+        record: serializeRecord(state, resourcePath, stored.record),
+      };
     }
     const record = deletedAt
       ? { id, updatedAt, deletedAt }
       : { ...stored?.record, ...input, deletedAt: null };
     state.recordsById.set(id, { userId, resourcePath, record, syncVersion: ++state.syncVersion });
-    return { id, status: 'applied', record: serializeRecord(record) };
+    return { id, status: 'applied', record: serializeRecord(state, resourcePath, record) };
   }
 
   for (const resourcePath of RESOURCE_PATHS) {
@@ -52,7 +47,7 @@ export function createRecordRoutes(state: FakeState) {
       const records = [...state.recordsById.values()]
         .filter((stored) => stored.userId === user.id && stored.resourcePath === resourcePath)
         .filter((stored) => stored.syncVersion > cursor)
-        .map((stored) => serializeRecord(stored.record));
+        .map((stored) => serializeRecord(state, resourcePath, stored.record));
       const nextCursor = String(state.syncVersion);
       return context.json({ records, cursor: nextCursor, hasMore: false, serverTime: new Date() });
     });

@@ -1,8 +1,11 @@
+import { clearAllListeners } from '@reduxjs/toolkit';
+
 import { startFakeServer, type FakeServer } from '@/dev/fake-server/startFakeServer';
 import { registerCleanup } from '@/dev/testing/cleanups';
 import { createTestServices, type TestServices } from '@/dev/testing/createTestServices';
 import { writePreferences } from '@/lib/storage/preferencesStorage';
 import { writeSession } from '@/lib/storage/sessionStorage';
+import { baseApi } from '@/redux/api/baseApi';
 import { initializeApp, monitorDeviceStatus } from '@/redux/initializeApp';
 import { sessionEnded } from '@/redux/slices/sessionSlice';
 import { createStore } from '@/redux/store';
@@ -16,12 +19,24 @@ export interface TestAppOptions {
   prepare?(context: { server: FakeServer; services: TestServices }): unknown;
 }
 
+/** Ends the requests and timers of synchronization and RTK Query, so that none outlives a test. */
+async function stopStore({ dispatch }: AppStore): Promise<void> {
+  const listRunningQueries = () => dispatch(baseApi.util.getRunningQueriesThunk());
+  dispatch(sessionEnded({ userId: '', reason: 'signed_out' }));
+  dispatch(clearAllListeners());
+  do {
+    listRunningQueries().forEach((query) => query.abort());
+    // Redux Toolkit notifies subscribers in the next animation frame.
+    await new Promise(requestAnimationFrame);
+  } while (listRunningQueries().length > 0);
+  dispatch(baseApi.util.resetApiState());
+}
+
 /** Launches a store as the app does. Calling it again with the same `services` is a restart. */
 export async function launchStore(services: Services): Promise<AppStore> {
   const store = createStore(services);
   registerCleanup(store.dispatch(monitorDeviceStatus()));
-  // Ending the session stops synchronization and its timers.
-  registerCleanup(() => store.dispatch(sessionEnded({ userId: '', reason: 'signed_out' })));
+  registerCleanup(() => stopStore(store));
   await store.dispatch(initializeApp());
   return store;
 }
