@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { listOwnerFiles, sortFilesByIds } from '../media/ownerFiles';
 import { requireField, requireItem } from '../sync/fieldChecks';
 import type { RecordDefinition } from '../sync/recordDefinition';
@@ -30,13 +32,36 @@ export const copyDefinition: RecordDefinition<
     const ownerIds = rows.map((row) => row.id);
     const filesByOwnerId = await listOwnerFiles(executor, { userId, ownerType: 'copy', ownerIds });
 
-    return ({ id, userId: _userId, createdAt: _createdAt, ...fields }) => {
-      const missingItemIds = new Set(fields.missingParts.map((part) => part.itemId));
+    // Listing the fields is several times faster than an object rest, over a page of 1,000 rows.
+    return (row) => {
+      const missingItemIds = uniq(row.missingParts.map((part) => part.itemId));
       return {
-        ...fields,
-        item: requireItem(catalog, fields.itemId),
-        missingPartItems: [...missingItemIds].map((itemId) => requireItem(catalog, itemId)),
-        photos: sortFilesByIds(filesByOwnerId.get(id)?.photos ?? [], fields.photoIds),
+        itemId: row.itemId,
+        colorId: row.colorId,
+        quantity: row.quantity,
+        sealed: row.sealed,
+        boxCondition: row.boxCondition,
+        instructionsPresent: row.instructionsPresent,
+        completeness: row.completeness,
+        missingPartsNote: row.missingPartsNote,
+        missingParts: row.missingParts,
+        wearGrade: row.wearGrade,
+        yellowing: row.yellowing,
+        stickersApplied: row.stickersApplied,
+        isKeptBuilt: row.isKeptBuilt,
+        purchasePrice: row.purchasePrice,
+        purchaseCurrency: row.purchaseCurrency,
+        purchaseDate: row.purchaseDate,
+        location: row.location,
+        notes: row.notes,
+        soldAt: row.soldAt,
+        salePrice: row.salePrice,
+        saleCurrency: row.saleCurrency,
+        isSaleShared: row.isSaleShared,
+        photoIds: row.photoIds,
+        item: requireItem(catalog, row.itemId),
+        missingPartItems: missingItemIds.map((itemId) => requireItem(catalog, itemId)),
+        photos: sortFilesByIds(filesByOwnerId.get(row.id)?.photos ?? [], row.photoIds),
       };
     };
   },

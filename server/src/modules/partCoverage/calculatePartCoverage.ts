@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { CatalogSnapshot } from '../catalog/catalogSnapshot';
 import type { ItemSummary } from '../catalog/schemas';
 import { requireItem } from '../sync/fieldChecks';
-import { forEachPart, type ItemQuantity } from './forEachPart';
+import { forEachPart, UNKNOWN_COLOR_ID, type ItemQuantity } from './forEachPart';
 import { PartStock } from './PartStock';
 import type { AvailableCopy } from './repository';
 import type { ColorMatch, PartCoverage, PartCoverageRow } from './schemas';
@@ -45,14 +45,15 @@ function listPartRows(
 
 function addCopyToStock(catalog: CatalogSnapshot, stock: PartStock, copy: AvailableCopy): void {
   const item = requireItem(catalog, copy.itemId);
-  if (copy.sealed && item.type !== 'part') {
+  if (item.type === 'part') {
+    stock.addPart(item, copy.colorId ?? UNKNOWN_COLOR_ID, copy.quantity);
     return;
   }
-  const root = { item, colorId: copy.colorId, quantity: copy.quantity };
+  if (copy.sealed) {
+    return;
+  }
   if (copy.missingParts.length === 0) {
-    forEachPart(catalog, root, (part, colorId, quantity) =>
-      stock.addQuantity(part, colorId, quantity),
-    );
+    stock.addInventory(item);
     return;
   }
 
@@ -62,9 +63,9 @@ function addCopyToStock(catalog: CatalogSnapshot, stock: PartStock, copy: Availa
     item: requireItem(catalog, row.itemId),
   }));
   const missingRowByKey = listPartRows(catalog, missingItems);
-  for (const [key, row] of listPartRows(catalog, [root])) {
+  for (const [key, row] of listPartRows(catalog, [{ item, colorId: null, quantity: 1 }])) {
     const missingQuantity = missingRowByKey.get(key)?.requiredQuantity ?? 0;
-    stock.addQuantity(row.item, row.colorId, Math.max(row.requiredQuantity - missingQuantity, 0));
+    stock.addPart(row.item, row.colorId, Math.max(row.requiredQuantity - missingQuantity, 0));
   }
 }
 

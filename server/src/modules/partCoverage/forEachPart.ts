@@ -1,7 +1,7 @@
 import type { CatalogSnapshot } from '../catalog/catalogSnapshot';
 import type { ItemSummary } from '../catalog/schemas';
 
-const UNKNOWN_COLOR_ID = -1;
+export const UNKNOWN_COLOR_ID = -1;
 
 /** Real sets nest three deep. The limit ends the recursion if a catalog has a set inside itself. */
 const MAX_NESTING_DEPTH = 6;

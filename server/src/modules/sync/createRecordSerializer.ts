@@ -23,12 +23,7 @@ export async function createRecordSerializer<
     if (!row) {
       throw new Error(`${definition.recordType} ${id} has a sync record but no content row`);
     }
-    return {
-      id,
-      createdAt: row.createdAt.toISOString(),
-      updatedAt,
-      deletedAt: null,
-      ...serializeRow(row),
-    };
+    const header = { id, createdAt: row.createdAt.toISOString(), updatedAt, deletedAt: null };
+    return Object.assign(serializeRow(row), header);
   };
 }

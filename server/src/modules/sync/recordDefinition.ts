@@ -46,5 +46,5 @@ export interface RecordDefinition<Input extends WriteHeader, Row extends Content
   ): Promise<Row | undefined>;
   onRowsSaved?(transaction: Transaction, rows: Row[]): Promise<void>;
   /** Loads what the responses for `rows` add, and returns the function that serializes one row. */
-  createSerializer(rows: Row[], context: RecordContext): Promise<(row: Row) => Body>;
+  createSerializer(rows: Row[], context: RecordContext): Promise<(row: Row) => Body & object>;
 }
