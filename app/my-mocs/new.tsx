@@ -1,0 +1,5 @@
+import { MocEditorScreen } from '@/screens/mocEditor/MocEditorScreen';
+
+export default function NewMocRoute() {
+  return <MocEditorScreen />;
+}

@@ -1,0 +1,138 @@
+import { useRouter } from 'expo-router';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField } from '@/components/forms/TextField';
+import { FormLayout } from '@/components/layout/FormLayout';
+import { Row } from '@/components/layout/Row';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { PhotoStrip } from '@/components/media/PhotoStrip';
+import { Button } from '@/components/primitives/Button';
+import { IconButton } from '@/components/primitives/IconButton';
+import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
+import { DiscardChangesSheet } from '@/components/sheets/DiscardChangesSheet';
+import { SyncFailureNotice } from '@/components/sync/SyncFailureNotice';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { selectSyncStatus } from '@/redux/selectors/syncStatus';
+import type { Moc, MocPart } from '@/types/records';
+import { getTextFieldProps } from '@/utils/formValidation';
+
+import { InstructionStrip } from './InstructionStrip';
+import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './mocFormValues';
+import { PartsField } from './parts/PartsField';
+import { PartsOverlays } from './parts/PartsOverlays';
+import { usePartsEditor } from './parts/usePartsEditor';
+import { useMocForm } from './useMocForm';
+import { VisibilityCard } from './VisibilityCard';
+
+interface MocFormProps {
+  initialMoc: Moc | undefined;
+  moc: Moc | undefined;
+}
+
+/** The MOC's page shows the server's version, so the button waits for pending changes. */
+function ViewMocButton({ mocId }: { mocId: string }) {
+  const router = useRouter();
+  const isSynced = useAppSelector((state) => selectSyncStatus(state, 'moc', mocId) === 'synced');
+  return (
+    <IconButton
+      variant="header"
+      icon="eye-outline"
+      label="View MOC"
+      isDisabled={!isSynced}
+      onPress={() => router.push(`/mocs/${mocId}`)}
+    />
+  );
+}
+
+export function MocForm({ initialMoc, moc }: MocFormProps) {
+  const { form, photoDraft, instructionDraft, discardSheetProps, submit, deleteMoc } = useMocForm(
+    initialMoc,
+    moc,
+  );
+  const { values, setValues } = form;
+  const requireSignIn = useRequireSignIn();
+  const deleteSheet = useDisclosure();
+  const updateParts = useCallback(
+    (update: (parts: MocPart[]) => MocPart[]) =>
+      void setValues((current) => ({ ...current, parts: update(current.parts) }), false),
+    [setValues],
+  );
+  const partsEditor = usePartsEditor(values.parts, updateParts);
+
+  const header = (
+    <ScreenHeader
+      variant="modal"
+      title={moc ? 'Edit MOC' : 'New MOC'}
+      subtitle={moc?.visibility === 'published' ? 'Published' : 'Private'}
+      trailing={moc && <ViewMocButton mocId={moc.id} />}
+    />
+  );
+  const footer = (
+    <Row align="stretch">
+      {moc && <Button label="Delete" variant="danger" flex={1} onPress={deleteSheet.open} />}
+      <Button
+        label="Save"
+        flex={2}
+        isLoading={form.isSubmitting}
+        isDisabled={photoDraft.isPreparing || instructionDraft.isPreparing}
+        onPress={() => requireSignIn(() => void submit())}
+      />
+    </Row>
+  );
+
+  return (
+    <View style={styles.fill}>
+      {/* The form stays mounted under a full-screen parts view, which keeps its scroll position. */}
+      <View style={styles.fill} aria-hidden={partsEditor.isCoveringForm}>
+        <FormLayout header={header} footer={footer}>
+          {moc && <SyncFailureNotice recordType="moc" recordId={moc.id} />}
+          <TextField
+            label="Title"
+            placeholder="Name your model"
+            autoCapitalize="words"
+            returnKeyType="done"
+            characterLimit={MAX_TITLE_LENGTH}
+            {...getTextFieldProps(form, 'title')}
+          />
+          <TextField
+            label="Description"
+            placeholder="What is it, and how did you build it?"
+            multiline
+            characterLimit={MAX_DESCRIPTION_LENGTH}
+            {...getTextFieldProps(form, 'description')}
+          />
+          <PhotoStrip draft={photoDraft} />
+          <PartsField editor={partsEditor} />
+          <InstructionStrip draft={instructionDraft} />
+          <VisibilityCard
+            moc={moc}
+            visibility={values.visibility}
+            hasPhoto={photoDraft.files.length > 0}
+            onChange={(visibility) => void form.setFieldValue('visibility', visibility)}
+          />
+        </FormLayout>
+      </View>
+      <PartsOverlays editor={partsEditor} listName={values.title.trim() || 'MOC'} />
+      <DiscardChangesSheet {...discardSheetProps} />
+      {moc && (
+        <ConfirmationSheet
+          isOpen={deleteSheet.isOpen}
+          onClose={deleteSheet.close}
+          title="Delete this MOC?"
+          message={`${moc.title} will be removed with its photos, parts list and instructions. This can't be undone.`}
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => {
+            deleteSheet.close();
+            requireSignIn(() => void deleteMoc(moc.id));
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

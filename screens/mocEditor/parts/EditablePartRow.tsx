@@ -1,0 +1,40 @@
+import { memo } from 'react';
+
+import { PartRow } from '@/components/cards/PartRow';
+import { Stepper } from '@/components/forms/Stepper';
+import type { Color } from '@/redux/api/generated/studshelfApi';
+import type { MocPart } from '@/types/records';
+import { joinDetails } from '@/utils/joinDetails';
+import { getPartKey } from '@/utils/mocParts';
+
+import { MAX_PART_QUANTITY } from '../mocFormValues';
+
+interface EditablePartRowProps {
+  part: MocPart;
+  color: Color | undefined;
+  onEdit: (part: MocPart) => void;
+  onReplace: (key: string, part: MocPart) => void;
+}
+
+export const EditablePartRow = memo(function EditablePartRow({
+  part,
+  color,
+  onEdit,
+  onReplace,
+}: EditablePartRowProps) {
+  return (
+    <PartRow
+      item={part.item}
+      color={color}
+      onPress={() => onEdit(part)}
+      trailing={
+        <Stepper
+          label={`quantity of ${joinDetails([part.item.name, color?.name])}`}
+          value={part.quantity}
+          maximum={MAX_PART_QUANTITY}
+          onChange={(quantity) => onReplace(getPartKey(part), { ...part, quantity })}
+        />
+      }
+    />
+  );
+});
