@@ -1,11 +1,11 @@
 import { ExportPartsSheet } from '@/components/exports/ExportPartsSheet';
 import { Button } from '@/components/primitives/Button';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { MissingPartRow } from '@/utils/missingParts';
+import type { PartQuantity } from '@/utils/partQuantities';
 
 interface ExportWantedListButtonProps {
   listName: string;
-  rows: MissingPartRow[];
+  rows: PartQuantity[];
 }
 
 export function ExportWantedListButton({ listName, rows }: ExportWantedListButtonProps) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { SignInInvitation } from '@/components/account/SignInInvitation';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
@@ -8,19 +8,27 @@ import { useSession } from '@/hooks/useSession';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 
-/** For a screen that has no copy to show. `children` appear once that is known to be final. */
-export function RecordsPlaceholder({ children }: { children: ReactNode }) {
+interface RecordsPlaceholderProps {
+  invitation?: ComponentProps<typeof SignInInvitation>;
+  children: ReactNode;
+}
+
+const COPIES_INVITATION = {
+  title: 'Sign in to see your copies',
+  message: 'Your collection is kept in your account, on every device.',
+};
+
+/** For a screen that has no record to show. `children` appear once that is known to be final. */
+export function RecordsPlaceholder({
+  invitation = COPIES_INVITATION,
+  children,
+}: RecordsPlaceholderProps) {
   const { isSignedIn } = useSession();
   const recordsStatus = useAppSelector(selectRecordsStatus);
   const { refresh } = useSyncRefresh();
 
   if (!isSignedIn) {
-    return (
-      <SignInInvitation
-        title="Sign in to see your copies"
-        message="Your collection is kept in your account, on every device."
-      />
-    );
+    return <SignInInvitation {...invitation} />;
   }
   if (recordsStatus === 'loading') {
     return <ListSkeleton />;

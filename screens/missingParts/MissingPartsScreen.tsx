@@ -15,7 +15,8 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useColors } from '@/hooks/useColors';
 import { selectUnsoldCopies } from '@/redux/selectors/records';
 import { countMissingPieces } from '@/utils/copyCondition';
-import { listMissingParts, mergeEqualParts } from '@/utils/missingParts';
+import { listMissingParts } from '@/utils/missingParts';
+import { mergeEqualParts } from '@/utils/partQuantities';
 import { formatCount } from '@/utils/numbers';
 
 import { listRowsByCopy, listRowsByPart } from './missingPartsList';

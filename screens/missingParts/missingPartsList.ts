@@ -1,11 +1,12 @@
 import type { Copy } from '@/types/records';
-import { getPartKey, listMissingParts, type MissingPartRow } from '@/utils/missingParts';
+import { listMissingParts } from '@/utils/missingParts';
+import { getPartKey, type PartQuantity } from '@/utils/partQuantities';
 
 export type MissingPartsListRow = { key: string; isFirst: boolean; isLast: boolean } & (
-  { kind: 'copy'; copy: Copy } | { kind: 'part'; part: MissingPartRow }
+  { kind: 'copy'; copy: Copy } | { kind: 'part'; part: PartQuantity }
 );
 
-export function listRowsByPart(parts: MissingPartRow[]): MissingPartsListRow[] {
+export function listRowsByPart(parts: PartQuantity[]): MissingPartsListRow[] {
   return parts.map((part, index) => ({
     kind: 'part',
     key: getPartKey(part.item.id, part.colorId),

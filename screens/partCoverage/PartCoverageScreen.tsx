@@ -17,7 +17,7 @@ import { PartCoverageMark } from '@/components/partCoverage/PartCoverageMark';
 import { useColors } from '@/hooks/useColors';
 import { usePartCoverage, type ColorMatch } from '@/hooks/usePartCoverage';
 import { useSession } from '@/hooks/useSession';
-import { getPartKey } from '@/utils/missingParts';
+import { getPartKey } from '@/utils/partQuantities';
 
 import { PartCoverageOverview } from './PartCoverageOverview';
 

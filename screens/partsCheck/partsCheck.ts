@@ -2,7 +2,7 @@ import { sortBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { ContentRow } from '@/redux/api/generated/studshelfApi';
 import type { Copy } from '@/types/records';
-import { getPartKey, mergeEqualParts } from '@/utils/missingParts';
+import { getPartKey, mergeEqualParts } from '@/utils/partQuantities';
 
 export interface CheckRow extends ContentRow {
   key: string;

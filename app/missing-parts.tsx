@@ -1,0 +1,1 @@
+export { MissingPartsScreen as default } from '@/screens/missingParts/MissingPartsScreen';

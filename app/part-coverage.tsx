@@ -1,0 +1,1 @@
+export { PartCoverageScreen as default } from '@/screens/partCoverage/PartCoverageScreen';
