@@ -1,0 +1,1 @@
+export { ItemAppearancesScreen as default } from '@/screens/itemDetail/ItemAppearancesScreen';

@@ -1,0 +1,1 @@
+export { ItemContentsScreen as default } from '@/screens/itemDetail/ItemContentsScreen';

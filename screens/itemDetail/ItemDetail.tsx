@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { AccountButton } from '@/components/account/AccountButton';
+import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
+import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { Column } from '@/components/layout/Column';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { usePageContentStyle } from '@/components/layout/usePageContentStyle';
+import { PartCoverageCard } from '@/components/partCoverage/PartCoverageCard';
+import { ValuePanel } from '@/components/values/ValuePanel';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import type { CatalogItemRequest } from '@/hooks/useCatalogItem';
+import type { ColorVariant, ItemSummary } from '@/redux/api/generated/studshelfApi';
+import { selectOwnedCount } from '@/redux/selectors/records';
+import { formatItemTitle } from '@/utils/itemLabels';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { AppearancesPreview } from './AppearancesPreview';
+import { ContentsPreview } from './ContentsPreview';
+import { ItemActions } from './ItemActions';
+import { ItemHero } from './ItemHero';
+import { ItemStats } from './ItemStats';
+import { KnownColors } from './KnownColors';
+import { OwnedCopies } from './OwnedCopies';
+import { RelatedLinks } from './RelatedLinks';
+
+interface ItemDetailProps {
+  summary: ItemSummary;
+  request: CatalogItemRequest;
+}
+
+/** About where the hero's name has scrolled under the header. */
+const TITLE_SCROLL_OFFSET = 100;
+
+/** Shows what is known at once, and the rest when the full item has loaded. */
+export function ItemDetail({ summary, request }: ItemDetailProps) {
+  const { item, valueRanges, cachedAt, isError, refetch } = request;
+  const [isTitleShown, setIsTitleShown] = useState(false);
+  const [colorVariant, setColorVariant] = useState<ColorVariant | null>(null);
+  const ownedCount = useAppSelector((state) => selectOwnedCount(state, summary.id));
+  const contentStyle = usePageContentStyle({ hasFooter: true });
+  const subtitle = joinDetails([formatItemTitle(summary), summary.theme, summary.year]);
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          {...(isTitleShown && { title: summary.name, subtitle })}
+          trailing={<AccountButton />}
+        />
+      }
+      footer={<ItemActions item={summary} colorId={colorVariant?.colorId} />}
+    >
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleShown(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+      >
+        <ItemHero item={summary} colorVariant={colorVariant} ownedCount={ownedCount} />
+        <Column gap="section" style={contentStyle}>
+          <ConnectionBanner
+            message={
+              item ? 'Showing saved details' : 'Some details are missing, but you can add a copy'
+            }
+            hasRequestFailed={isError || cachedAt !== null}
+            onRetry={refetch}
+          />
+          <ItemStats summary={summary} item={item} />
+          {item && (
+            <KnownColors
+              variants={item.colorVariants}
+              value={colorVariant}
+              onChange={setColorVariant}
+            />
+          )}
+          {valueRanges && <ValuePanel item={summary} valueRanges={valueRanges} />}
+          {!item && !isError && <ListSkeleton rowCount={4} />}
+          <OwnedCopies item={summary} counterparts={item?.counterparts} />
+          {item && (
+            <>
+              <RelatedLinks item={item} />
+              {item.type === 'set' && item.contents.length > 0 && (
+                <PartCoverageCard setId={item.id} name={item.name} />
+              )}
+              <ContentsPreview item={item} />
+              <AppearancesPreview item={item} />
+            </>
+          )}
+        </Column>
+      </ScrollView>
+    </ScreenLayout>
+  );
+}
