@@ -1,15 +1,16 @@
 import path from 'node:path';
 
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
 import { inMemoryContext, requireContext } from 'expo-router/internal/testing';
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 
+import * as rootLayoutRoute from '@/app/_layout';
 import { AppProviders } from '@/components/providers/AppProviders';
 import { registerCleanup } from '@/dev/testing/cleanups';
 import { startTestApp, type TestAppOptions } from '@/dev/testing/startTestApp';
 import type { AppStore } from '@/redux/types';
-import { RootLayout } from '@/screens/root/RootLayout';
 
 type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 
@@ -21,6 +22,8 @@ interface RenderOptions extends TestAppOptions {
 async function renderRoutes(context: RouteContext, initialUrl: string, options: RenderOptions) {
   const app = await startTestApp(options);
   await options.prepareStore?.(app.store);
+  // The app loads the font at launch. Otherwise each icon loads it, and renders outside `act`.
+  await Ionicons.loadFont();
   let currentUrl = initialUrl;
 
   function UrlRecorder({ children }: PropsWithChildren) {
@@ -47,8 +50,16 @@ export function renderApp(initialUrl = '/', options: RenderOptions = {}) {
   return renderRoutes(requireContext(path.resolve(__dirname, '../../app')), initialUrl, options);
 }
 
-/** Renders `element` as the only screen. Every other route is blank. */
-export function renderScreen(element: ReactElement, options: RenderOptions = {}) {
-  const routes = { _layout: RootLayout, index: () => element, '[...path]': () => null };
-  return renderRoutes(inMemoryContext(routes), '/', options);
+/** Renders `element` as the first screen. A route that is not in `routes` is blank. */
+export function renderScreen(
+  element: ReactElement,
+  { routes, ...options }: RenderOptions & { routes?: Record<string, () => ReactElement> } = {},
+) {
+  const context = inMemoryContext({
+    _layout: rootLayoutRoute,
+    index: () => element,
+    '[...path]': () => null,
+    ...routes,
+  });
+  return renderRoutes(context, '/', options);
 }

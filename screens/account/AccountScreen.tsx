@@ -4,7 +4,6 @@ import { ListCard } from '@/components/cards/ListCard';
 import { ListRow } from '@/components/cards/ListRow';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { SectionHeader } from '@/components/layout/SectionHeader';
-import { SyncSummaryBadge } from '@/components/sync/SyncSummaryBadge';
 import { useSession } from '@/hooks/useSession';
 
 import { AccountHeader } from './AccountHeader';
@@ -13,6 +12,7 @@ import { CurrencyRow } from './CurrencyRow';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { DisplayNameRow } from './DisplayNameRow';
 import { SignOutRow } from './SignOutRow';
+import { SyncRow } from './SyncRow';
 
 export function AccountScreen() {
   const { user } = useSession();
@@ -29,12 +29,7 @@ export function AccountScreen() {
         <>
           <SectionHeader variant="overline" title="Your data" />
           <ListCard>
-            <ListRow
-              icon="sync-outline"
-              title="Sync"
-              trailing={<SyncSummaryBadge />}
-              onPress={() => router.navigate('/account/sync')}
-            />
+            <SyncRow />
             <ListRow
               icon="download-outline"
               title="Import collection"

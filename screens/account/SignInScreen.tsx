@@ -57,7 +57,7 @@ export function SignInScreen() {
         <View style={[styles.panel, { paddingBottom: bottomInset + SPACING.xl }]}>
           <SignInForm {...formState} />
           <Column gap="lg">
-            <AppText variant="bodySmall" color="textSecondary" align="center">
+            <AppText variant="bodySmall" color="textSecondary" align="center" style={styles.note}>
               The catalogue, scanner and gallery work without an account.
             </AppText>
             <Button label="Continue as guest" variant="secondary" onPress={goBack} />
@@ -87,6 +87,7 @@ const useStyles = createStyleHook((colors) => ({
     overflow: 'hidden',
   },
   message: { maxWidth: 250 },
+  note: { alignSelf: 'center', maxWidth: 250 },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
