@@ -91,13 +91,13 @@ test('importing an export into the same account adds nothing', async ({ page, ac
 test('the inventory report has the cover photo and the value', async ({ page, account, api }) => {
   const copy = await addCopy(account, { itemId: (await api.findItem('10497-1')).id });
   const photo = await readFile('dev/sample-data/mocs/retro-rocket/photo-1.jpg');
-  await account.http.postForm('/media', {
-    id: randomUUID(),
-    ownerType: 'copy',
-    ownerId: copy.id,
-    mediaRole: 'photo',
-    file: new File([photo], 'photo.jpg'),
-  });
+  const form = new FormData();
+  form.set('id', randomUUID());
+  form.set('ownerType', 'copy');
+  form.set('ownerId', copy.id);
+  form.set('mediaRole', 'photo');
+  form.set('file', new File([photo], 'photo.jpg'));
+  await account.http.post('/media', form);
   await page.goto('/export');
 
   await page.setContent((await downloadFile(page, 'Create PDF')).toString());

@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { ListRow } from '@/components/cards/ListRow';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
+import { SPACING } from '@/components/theme';
 import type { ImportRowError } from '@/types/imports';
 import { getSuggestedFix } from '@/utils/importPlan';
 
@@ -40,9 +43,12 @@ export function ImportErrorRow({ rowError, isSkipped, onFix }: ImportErrorRowPro
           accessibilityLabel={`${actionLabel}: ${title}`}
           variant="secondary"
           size="small"
+          style={styles.button}
           onPress={onFix}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 80, marginVertical: SPACING.md } });

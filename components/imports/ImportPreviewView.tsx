@@ -110,7 +110,12 @@ export function ImportPreviewView({
         headerText={preview.headerText}
         planner={planner}
         summary={
-          <ImportSummary preview={preview} plan={plan} onAnswer={importFile.answerQuestion} />
+          <ImportSummary
+            preview={preview}
+            plan={plan}
+            answers={importFile.latestAnswers}
+            onAnswer={importFile.answerQuestion}
+          />
         }
         onFixRow={setEditedEntry}
       />

@@ -57,7 +57,7 @@ const QUESTION_TEXTS: Record<ImportQuestion['field'], QuestionText> = {
 export function ImportQuestionCard({ question, onAnswer }: ImportQuestionCardProps) {
   const { field, options, selectedOption, lineNumber, exampleText } = question;
   const { title, explanation, optionLabels } = QUESTION_TEXTS[field];
-  const example = exampleText === null ? '' : ` Row ${lineNumber} has “${exampleText}”.`;
+  const example = exampleText === null ? '' : ` Row\u00A0${lineNumber} has “${exampleText}”.`;
   return (
     <Card>
       <Column gap="xs">

@@ -10,10 +10,12 @@ import { ImportQuestionCard } from './ImportQuestionCard';
 interface ImportSummaryProps {
   preview: ImportPreview;
   plan: ImportPlan;
+  /** Shown at once, before the server's new preview confirms them. */
+  answers: ImportAnswers;
   onAnswer: (answer: ImportAnswers) => void;
 }
 
-export function ImportSummary({ preview, plan, onAnswer }: ImportSummaryProps) {
+export function ImportSummary({ preview, plan, answers, onAnswer }: ImportSummaryProps) {
   const { rows, rowErrors, questions, unusedColumns, ignoredRowCount } = preview;
   const unresolvedCount = plan.unresolved.length;
   return (
@@ -34,7 +36,14 @@ export function ImportSummary({ preview, plan, onAnswer }: ImportSummaryProps) {
         ]}
       />
       {questions.map((question) => (
-        <ImportQuestionCard key={question.field} question={question} onAnswer={onAnswer} />
+        <ImportQuestionCard
+          key={question.field}
+          question={{
+            ...question,
+            selectedOption: answers[question.field] ?? question.selectedOption,
+          }}
+          onAnswer={onAnswer}
+        />
       ))}
       {unusedColumns.length > 0 && (
         <Banner title="Columns not imported" message={unusedColumns.join(', ')} />

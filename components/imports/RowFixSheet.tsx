@@ -26,6 +26,8 @@ interface RowFixSheetProps {
   onClose: () => void;
 }
 
+const EMPTY_CELLS = /^,+|,(?=,|$)/g;
+
 export function RowFixSheet({
   target,
   rowError,
@@ -47,7 +49,7 @@ export function RowFixSheet({
         isOpen
         onClose={onClose}
         title={`Row ${lineNumber}: ${ROW_ERROR_TEXTS[code].reason}`}
-        subtitle={rawText}
+        subtitle={rawText.replace(EMPTY_CELLS, '')}
         footer={
           <Row align="stretch">
             <Button label="Skip row" variant="secondary" flex={1} onPress={() => onSubmit(null)} />

@@ -32,6 +32,12 @@ export const ROW_ERROR_TEXTS: Record<ImportRowErrorCode, RowErrorText> = {
     action: 'Choose',
     advice: 'This row has no colour that the catalogue knows. Choose one.',
   },
+  extra_cells: {
+    reason: 'More values than columns',
+    action: 'Edit',
+    advice:
+      'A comma, such as the one in 79,99, may have moved values into the wrong columns. Skip the row and correct it in the file, or use it as it is.',
+  },
   invalid_quantity: {
     reason: 'Quantity isn’t valid',
     action: 'Edit',

@@ -27,7 +27,7 @@ export function useImportFile(target: ImportTarget) {
     null,
   );
   /** Null while no request is open. */
-  const [uploadFraction, setUploadFraction] = useState<number | null>(null);
+  const [upload, setUpload] = useState<{ answers: ImportAnswers; fraction: number } | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const latestRequestIdRef = useRef(0);
 
@@ -39,13 +39,14 @@ export function useImportFile(target: ImportTarget) {
       const source = await getSource();
       if (source) {
         setErrorMessage(null);
-        setUploadFraction(0);
+        const { answers } = source;
+        setUpload({ answers, fraction: 0 });
         const preview = await dispatch(
           requestImportPreview({
             target,
             fileUri: source.uri,
-            answers: source.answers,
-            onProgress: (fraction) => runIfLatest(() => setUploadFraction(fraction)),
+            answers,
+            onProgress: (fraction) => runIfLatest(() => setUpload({ answers, fraction })),
           }),
         );
         runIfLatest(() => setLoadedFile({ ...source, preview }));
@@ -53,7 +54,7 @@ export function useImportFile(target: ImportTarget) {
     } catch (error) {
       runIfLatest(() => setErrorMessage(getImportFailureMessage(error)));
     }
-    runIfLatest(() => setUploadFraction(null));
+    runIfLatest(() => setUpload(null));
   }
 
   async function pickSource(): Promise<ImportSource | null> {
@@ -65,10 +66,14 @@ export function useImportFile(target: ImportTarget) {
     return file ? { name: file.name, uri: file.uri, answers: {} } : null;
   }
 
+  // An answer given while another is still being sent must not replace it.
+  const latestAnswers = upload?.answers ?? loadedFile?.answers ?? {};
+
   return {
     target,
     loadedFile,
-    uploadFraction,
+    latestAnswers,
+    uploadFraction: upload?.fraction ?? null,
     errorMessage,
     pickFile: () => loadPreview(pickSource),
     submitText: (text: string) =>
@@ -78,13 +83,13 @@ export function useImportFile(target: ImportTarget) {
       }),
     answerQuestion: (answer: ImportAnswers) =>
       loadPreview(
-        async () => loadedFile && { ...loadedFile, answers: { ...loadedFile.answers, ...answer } },
+        async () => loadedFile && { ...loadedFile, answers: { ...latestAnswers, ...answer } },
       ),
     /** Also abandons an open request. */
     clearFile() {
       latestRequestIdRef.current += 1;
       setLoadedFile(null);
-      setUploadFraction(null);
+      setUpload(null);
       setErrorMessage(null);
     },
   };

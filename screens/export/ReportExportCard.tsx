@@ -77,7 +77,7 @@ export function ReportExportCard() {
       icon="shield-checkmark-outline"
       title="Inventory report"
       detail={`PDF · ${formatCount(unsoldCopies.length, 'copy', 'copies')}`}
-      description="For your insurer: each copy you still own, with its condition, location, price paid and value range."
+      description="For your insurer: each copy you still own, with its condition, location, notes, price paid and value range."
       errorMessage={errorMessage}
     >
       <SwitchRow label="Include cover photos" value={includesPhotos} onChange={setIncludesPhotos} />

@@ -2,7 +2,7 @@ import { escape } from 'es-toolkit';
 
 import type { Copy } from '@/types/records';
 import { calculateCollectionTotals } from '@/utils/collectionTotals';
-import { getConditionSummary, getGradeLabel } from '@/utils/copyCondition';
+import { getConditionSummary, getGradeLabel, WEAR_LABELS } from '@/utils/copyCondition';
 import { formatDate } from '@/utils/dates';
 import { ITEM_TYPE_LABELS } from '@/utils/itemLabels';
 import { joinDetails } from '@/utils/joinDetails';
@@ -50,7 +50,7 @@ function renderCopyRow(copy: Copy, { valuation, coverPhotos, getColorName }: Inv
       notes,
     ),
     renderLines(
-      getGradeLabel(copy),
+      WEAR_LABELS[copy.wearGrade ?? 0] ?? getGradeLabel(copy),
       getConditionSummary(copy, getColorName(copy.colorId)),
       location,
     ),

@@ -173,6 +173,21 @@ describe('a spreadsheet', () => {
     expect(preview).toMatchObject({ rowErrors: [], ignoredRowCount: 1 });
   });
 
+  it('reads a column "Owned" that holds marks and counts', async () => {
+    const preview = await previewFile('Number,Owned\n10312,✓\n10294,\n21348,3');
+
+    expect(listQuantities(preview)).toEqual([
+      ['10312-1', 1],
+      ['21348-1', 3],
+    ]);
+  });
+
+  it('does not take a set with a color for a part', async () => {
+    const preview = await previewFile('Set number,Colour\n10312,Red');
+
+    expect(preview.rows).toMatchObject([{ item: { type: 'set' }, colorId: null }]);
+  });
+
   it('sends a row whose status is wanted only to the wishlist', async () => {
     const { rows } = await previewFile('Number,Qty,Status\n10312,1,Wanted');
 
@@ -183,6 +198,7 @@ describe('a spreadsheet', () => {
     ['invalid_quantity', 'Qty', 'a few'],
     ['invalid_price', 'Price', 'gift'],
     ['invalid_date', 'Bought on', '31/02/2024'],
+    ['extra_cells', 'Price', '79,99'],
     ['missing_sale_date', 'Status', 'Sold'],
     ['text_too_long', 'Notes', 'a'.repeat(2001)],
   ])('reports %s and suggests the matched set', async (code, header, cell) => {

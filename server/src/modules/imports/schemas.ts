@@ -28,6 +28,7 @@ const rowErrorCodeSchema = z
     'missing_number',
     'unsupported_item_type',
     'unknown_color',
+    'extra_cells',
     'invalid_quantity',
     'zero_quantity',
     'spare_part',

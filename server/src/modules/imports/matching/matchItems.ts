@@ -17,6 +17,8 @@ const STEPS_BY_NUMBERING: Record<Numbering, readonly LookupStep[]> = {
   unspecified: ['element', 'number', 'setVariants', 'BS', 'BL', 'designId'],
 };
 
+const NUMBER_COLLATOR = new Intl.Collator('en', { numeric: true });
+
 export interface MatchContext {
   database: Database;
   snapshot: CatalogSnapshot;
@@ -112,5 +114,8 @@ function narrowItems(items: ItemSummary[], { number, name }: ItemReference): Ite
     items.filter((item) => normalizeKeyword(item.name) === nameKeyword),
     items.filter((item) => nameKeyword !== '' && normalizeKeyword(item.name).includes(nameKeyword)),
   ];
-  return decidingLists.find((list) => list.length === 1) ?? items;
+  return (
+    decidingLists.find((list) => list.length === 1) ??
+    items.toSorted((first, second) => NUMBER_COLLATOR.compare(first.number, second.number))
+  );
 }

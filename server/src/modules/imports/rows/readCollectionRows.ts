@@ -50,16 +50,24 @@ function readOwnedQuantity(
   isWishlist: boolean,
   maxQuantity: number,
 ): number | null {
-  const text = reader.getValue('quantity');
-  // Only a column such as "Qty owned" counts owned copies on a row that is marked as wanted.
-  const countsOwnedCopies = /owned/i.test(reader.getHeaderCell('quantity'));
-  const isOwned =
-    parseBoolean(reader.getValue('isOwned')) ?? (countsOwnedCopies ? text !== '' : !isWishlist);
-  if (!isOwned) {
+  if (!isOwnedRow(reader, isWishlist)) {
     return 0;
   }
+  // A column "Owned" holds either a mark or a count.
+  const text = reader.getValue('quantity') || (/^\d+$/.exec(reader.getValue('isOwned'))?.[0] ?? '');
   const quantity = text === '' ? 1 : parseWholeNumber(text.replace(/^[x×]|[x×]$/i, ''));
   return quantity !== null && quantity <= maxQuantity ? quantity : null;
+}
+
+function isOwnedRow(reader: RowReader, isWishlist: boolean): boolean {
+  const ownedText = reader.getValue('isOwned');
+  if (ownedText !== '') {
+    return parseBoolean(ownedText) !== false;
+  }
+  // Under "Qty owned" or "Owned" an empty cell means none; under "Qty" it means one.
+  const listsOwnership =
+    /owned/i.test(reader.getHeaderCell('quantity')) || reader.context.columnIndexes.has('isOwned');
+  return listsOwnership ? reader.getValue('quantity') !== '' : !isWishlist;
 }
 
 /** Brickset counts a set's new and used copies on one line. */

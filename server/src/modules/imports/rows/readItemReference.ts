@@ -36,9 +36,10 @@ export function readItemReference(reader: RowReader, defaultType: ItemType | nul
   const colorName = readIdentifier('colorName');
   const typeKeyword = normalizeKeyword(reader.getValue('itemType'));
   const statedType = ITEM_TYPE_PATTERNS.find(([, pattern]) => pattern.test(typeKeyword))?.[0];
-  const hasColor = colorText !== '' || colorName !== '';
+  const impliesPart =
+    (colorText !== '' || colorName !== '') && !/set/i.test(reader.getHeaderCell('number'));
   return {
-    itemType: statedType ?? reader.context.itemType ?? (hasColor ? 'part' : defaultType),
+    itemType: statedType ?? reader.context.itemType ?? (impliesPart ? 'part' : defaultType),
     number: /^\d+$/.test(variant) && /^[^-]+$/.test(number) ? `${number}-${variant}` : number,
     name: reader.getText('name').slice(0, MAX_REFERENCE_LENGTH),
     elementId: readIdentifier('elementId'),

@@ -1,4 +1,4 @@
-import { normalizeKeyword } from '../../../files/table';
+import { isEmptyRow, normalizeKeyword } from '../../../files/table';
 import type { TableRow } from '../../../files/table';
 import type { FileContext } from './fileContext';
 import { readCollectionRows } from './readCollectionRows';
@@ -36,7 +36,18 @@ export function readSourceRows(
 }
 
 function readListedRows(reader: RowReader, target: ImportTarget): SourceRow[] {
-  return target === 'parts' ? [readPartRow(reader)] : readCollectionRows(reader);
+  const rows = target === 'parts' ? [readPartRow(reader)] : readCollectionRows(reader);
+  return hasExtraCells(reader)
+    ? rows.map((row) => ({ ...row, errorCode: row.errorCode ?? 'extra_cells' }))
+    : rows;
+}
+
+/** An unquoted comma, as in 79,99, moves the cells after it into the wrong columns. */
+function hasExtraCells({ row, context }: RowReader): boolean {
+  // Old Brickset exports have one field more than their header.
+  const columnCount =
+    context.headerCells.length + (context.layout.format === 'brickset_sets' ? 1 : 0);
+  return !isEmptyRow(row.cells.slice(columnCount));
 }
 
 function isTotalRow(reader: RowReader): boolean {
