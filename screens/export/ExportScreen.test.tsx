@@ -16,6 +16,12 @@ function renderExportScreen(copies, prepareServer = () => {}) {
     prepare({ server }) {
       server.addItems([item]);
       server.setHandler('GET /exports/collection.csv', (context) => context.text('number'));
+      server.setResponse('GET /me/valuation', {
+        currency: 'USD',
+        computedAt: null,
+        items: [],
+        convertedPrices: [],
+      });
       prepareServer(server);
     },
     prepareStore: (store) => store.dispatch(saveCopies(copies.map((copy) => ({ item, ...copy })))),

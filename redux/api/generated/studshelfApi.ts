@@ -1150,6 +1150,7 @@ export type ImportRowErrorCode =
   | "missing_number"
   | "unsupported_item_type"
   | "unknown_color"
+  | "extra_cells"
   | "invalid_quantity"
   | "zero_quantity"
   | "spare_part"
