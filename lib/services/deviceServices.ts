@@ -16,6 +16,7 @@ import { settingsLauncher } from '@/lib/services/settingsLauncher';
 import { shareSheet } from '@/lib/services/shareSheet';
 import { systemClock } from '@/lib/services/systemClock';
 import { tokenStorage } from '@/lib/services/tokenStorage';
+import { WebViewPdfViewer } from '@/lib/services/WebViewPdfViewer';
 import type { Services } from '@/types/services';
 
 interface DeviceSettings {
@@ -43,6 +44,6 @@ export function createDeviceServices({ apiBaseUrl, sentryDsn }: DeviceSettings):
     keepAwake: { activateKeepAwake: activateKeepAwakeAsync, deactivateKeepAwake },
     crashReporter: createCrashReporter(sentryDsn),
     DatePicker: DeviceDatePicker,
-    PdfViewer: () => null,
+    PdfViewer: WebViewPdfViewer,
   };
 }

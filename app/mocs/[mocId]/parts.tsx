@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { MocPartsScreen } from '@/screens/moc-detail/MocPartsScreen';
+
+export default function MocPartsRoute() {
+  const { mocId } = useLocalSearchParams<{ mocId: string }>();
+  return <MocPartsScreen mocId={mocId} />;
+}
