@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { SAVE_FAILED_TOAST } from '@/components/copies/saveFailedToast';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { retryFailedChanges } from '@/redux/sync/retryFailedChanges';
@@ -10,9 +11,7 @@ export function useRetrySync(): (recordId?: string) => void {
   const showToast = useToast();
   return useCallback(
     (recordId) => {
-      dispatch(retryFailedChanges(recordId)).catch(() =>
-        showToast({ tone: 'danger', message: "Couldn't retry. Your phone may be out of space." }),
-      );
+      dispatch(retryFailedChanges(recordId)).catch(() => showToast(SAVE_FAILED_TOAST));
     },
     [dispatch, showToast],
   );

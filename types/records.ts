@@ -3,7 +3,7 @@ import type * as Api from '@/redux/api/generated/studshelfApi';
 export type Copy = Api.Copy;
 export type WishlistEntry = Api.WishlistEntry;
 export type Tombstone = Api.Tombstone;
-export type MocPart = Api.Moc['parts'][number];
+export type MocPart = Api.MocPart;
 
 export type Moc = Api.Moc & {
   /** Set on the device when `visibility` changes. The server's answer replaces the record. */

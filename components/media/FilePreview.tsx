@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/primitives/AppText';
 import { Icon } from '@/components/primitives/Icon';
 import { createStyleHook, SPACING } from '@/components/theme';
-import type { MediaSize } from '@/hooks/useMediaSource';
+import type { MediaSize } from '@/lib/getMediaSource';
 import type { RecordFile } from '@/types/sync';
 
 import { MediaImage } from './MediaImage';

@@ -21,7 +21,7 @@ interface FileTileProps {
   onRetry: () => void;
 }
 
-export const FILE_TILE_SIZE = 84;
+export const FILE_TILE_SIZE = 78;
 const REMOVE_ICON_SIZE = 24;
 // A tile cannot grow with its text.
 const MAX_TILE_FONT_SCALE = 1.2;
@@ -114,16 +114,18 @@ const useStyles = createStyleHook((colors) => ({
     paddingTop: SPACING.xl,
     backgroundColor: colors.scrim,
   },
-  failure: { gap: 0, backgroundColor: colors.dangerFill, opacity: 0.94 },
+  failure: { gap: 0, backgroundColor: colors.dangerFill, opacity: 0.96 },
   progress: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
   caption: {
     position: 'absolute',
-    left: SPACING.xs,
+    alignSelf: 'center',
     bottom: SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xxs,
-    paddingHorizontal: SPACING.sm,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.scrim,

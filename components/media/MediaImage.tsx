@@ -6,8 +6,9 @@ import { Icon } from '@/components/primitives/Icon';
 import { createStyleHook } from '@/components/theme';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useGetMediaSource, type MediaSize } from '@/hooks/useMediaSource';
+import { useGetMediaSource } from '@/hooks/useMediaSource';
 import { useServices } from '@/hooks/useServices';
+import type { MediaSize } from '@/lib/getMediaSource';
 import { selectQueuedFilePath } from '@/redux/selectors/recordFiles';
 
 interface MediaImageProps {
@@ -25,15 +26,9 @@ interface MediaImageProps {
 const FADE_DURATION_MS = 150;
 
 /** Shows an uploaded image, or its local file while the upload is queued. */
-export function MediaImage({
-  storageKey,
-  size,
-  isOwn = false,
-  localUri,
-  contentFit = 'cover',
-  accessibilityLabel,
-  style,
-}: MediaImageProps) {
+export function MediaImage(props: MediaImageProps) {
+  const { storageKey, size, isOwn = false, localUri, contentFit = 'cover' } = props;
+  const { accessibilityLabel, style } = props;
   const styles = useStyles();
   const { fileStorage } = useServices();
   const getMediaSource = useGetMediaSource();
@@ -51,9 +46,14 @@ export function MediaImage({
     setFailedAttemptKey(null);
   }
 
+  const hasFailed = failedAttemptKey === attemptKey;
+  if (hasFailed && size === 'full' && isOwn) {
+    // Offline, the thumbnail is usually cached when the full image is not.
+    return <MediaImage {...props} size="thumbnail" />;
+  }
   return (
     <View style={[styles.frame, contentFit === 'cover' && styles.placeholder, style]}>
-      {failedAttemptKey === attemptKey ? (
+      {hasFailed ? (
         <Icon
           name="image-outline"
           size={28}

@@ -55,6 +55,17 @@ describe('photos of a copy', () => {
     expect(phone.listDocumentFiles()).toEqual([]);
   });
 
+  it('caches the thumbnail after the upload', async () => {
+    const { phone, session, addPhoto } = await startWithSharedCopy();
+
+    const photoId = await addPhoto(phone);
+
+    expect(phone.services.imageCache.prefetchImages).toHaveBeenCalledWith(
+      [`${phone.transport.url}/media/${photoId}?size=thumbnail`],
+      { Authorization: `Bearer ${session.token}` },
+    );
+  });
+
   it('keeps a photo when a later edit from the other device wins', async () => {
     const { phone, tablet, copy, addPhoto } = await startWithSharedCopy();
     const photoId = await addPhoto(phone);

@@ -1,8 +1,10 @@
 import { sortBy } from 'es-toolkit';
 
 import { toApiError } from '@/lib/apiError';
+import { getMediaSource } from '@/lib/getMediaSource';
 import { uploadFile } from '@/lib/uploadFile';
 import type { MediaFile } from '@/redux/api/generated/studshelfApi';
+import { selectToken } from '@/redux/slices/sessionSlice';
 import { activeUploadChanged } from '@/redux/slices/syncSlice';
 import type { RootState } from '@/redux/types';
 import type { ChangeSet, FileOperation, FileUploadOperation, SyncErrorCode } from '@/types/sync';
@@ -34,6 +36,13 @@ function isReady(cycle: SyncCycle, operation: FileOperation): boolean {
   );
 }
 
+/** The local file is deleted after the upload; the cached thumbnail keeps it visible offline. */
+function prefetchThumbnail({ services, getState }: SyncSession, storageKey: string): void {
+  const api = { apiBaseUrl: services.apiBaseUrl, token: selectToken(getState()) };
+  const { uri, headers } = getMediaSource(api, storageKey, 'thumbnail');
+  void services.imageCache.prefetchImages([uri], headers);
+}
+
 async function uploadQueuedFile(
   session: SyncSession,
   { id, ownerType, ownerId, mediaRole, path, mimeType, sizeBytes }: FileUploadOperation,
@@ -60,7 +69,11 @@ async function uploadQueuedFile(
   } finally {
     setProgress(null);
   }
+  assertSessionIsActive(session);
   const kind = getFileKind(mimeType);
+  if (kind === 'image') {
+    prefetchThumbnail(session, id);
+  }
   return {
     status: 'present',
     file: { id, storageKey: id, kind, sizeBytes, width: null, height: null },

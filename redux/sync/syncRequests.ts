@@ -1,28 +1,24 @@
+import type { PullCopiesResponse, PushCopiesResponse } from '@/redux/api/generated/studshelfApi';
 import type { RecordsByType, RecordType, Tombstone } from '@/types/records';
-import type * as Api from '@/redux/api/generated/studshelfApi';
 
 import { RECORD_DEFINITIONS } from './recordDefinitions';
 import { assertSessionIsActive, type SyncSession } from './syncSession';
 
-type WithRecord<Body, Key extends keyof Body, Value> = Omit<Body, Key> &
-  Pick<Record<Key, Value>, Key>;
-
-export type PushResult<T extends RecordType> = Omit<
-  Api.PushCopiesApiResponse['results'][number],
+// The responses of the three record types differ only in the type of their records.
+export interface PushResult<T extends RecordType> extends Omit<
+  PushCopiesResponse['results'][number],
   'record'
-> & { record?: RecordsByType[T] | Tombstone };
+> {
+  record?: RecordsByType[T] | Tombstone;
+}
 
-type PushResponse<T extends RecordType> = WithRecord<
-  Api.PushCopiesApiResponse,
-  'results',
-  PushResult<T>[]
->;
+interface PushResponse<T extends RecordType> extends Omit<PushCopiesResponse, 'results'> {
+  results: PushResult<T>[];
+}
 
-export type PullResponse<T extends RecordType> = WithRecord<
-  Api.PullCopiesApiResponse,
-  'records',
-  (RecordsByType[T] | Tombstone)[]
->;
+interface PullResponse<T extends RecordType> extends Omit<PullCopiesResponse, 'records'> {
+  records: (RecordsByType[T] | Tombstone)[];
+}
 
 // A batch or a page can be 1 MB, which takes longer than the default timeout on a weak signal.
 const SYNC_TIMEOUT_MS = 60_000;

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
+import { SAVE_FAILED_TOAST } from '@/components/copies/saveFailedToast';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -76,7 +77,7 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
         void announceVisibility(savedMoc.id);
       }
     } catch {
-      showToast({ tone: 'danger', message: "Couldn't save. Your phone may be out of space." });
+      showToast(SAVE_FAILED_TOAST);
     }
   }
 
@@ -95,7 +96,7 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
       showToast({ message: 'MOC deleted' });
       leave();
     } catch {
-      showToast({ tone: 'danger', message: "Couldn't delete. Please try again." });
+      showToast(SAVE_FAILED_TOAST);
     }
   }
 

@@ -5,7 +5,7 @@ import { Stepper } from '@/components/forms/Stepper';
 import type { Color } from '@/redux/api/generated/studshelfApi';
 import type { MocPart } from '@/types/records';
 import { joinDetails } from '@/utils/joinDetails';
-import { getPartKey } from '@/utils/mocParts';
+import { getMocPartKey } from '@/utils/mocParts';
 
 import { MAX_PART_QUANTITY } from '../mocFormValues';
 
@@ -32,7 +32,7 @@ export const EditablePartRow = memo(function EditablePartRow({
           label={`quantity of ${joinDetails([part.item.name, color?.name])}`}
           value={part.quantity}
           maximum={MAX_PART_QUANTITY}
-          onChange={(quantity) => onReplace(getPartKey(part), { ...part, quantity })}
+          onChange={(quantity) => onReplace(getMocPartKey(part), { ...part, quantity })}
         />
       }
     />

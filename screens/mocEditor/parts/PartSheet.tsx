@@ -11,7 +11,7 @@ import { Button } from '@/components/primitives/Button';
 import { ColorSwatch } from '@/components/primitives/ColorSwatch';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useColors } from '@/hooks/useColors';
-import { getPartKey } from '@/utils/mocParts';
+import { getMocPartKey } from '@/utils/mocParts';
 import { formatNumber } from '@/utils/numbers';
 
 import { MAX_PART_QUANTITY } from '../mocFormValues';
@@ -25,8 +25,10 @@ export function PartSheet({ editor, editedPart }: { editor: PartsEditor; editedP
   const [isPickingColor, setIsPickingColor] = useState(colorId === null);
   const color = useColors().findColor(colorId);
   const part = colorId === null ? null : { item, partItemId: item.id, colorId, quantity };
-  const key = part && getPartKey(part);
-  const equalPart = editor.parts.find((other) => getPartKey(other) === key && key !== replacedKey);
+  const key = part && getMocPartKey(part);
+  const equalPart = editor.parts.find(
+    (other) => getMocPartKey(other) === key && key !== replacedKey,
+  );
   const close = () => editor.setEditedPart(null);
 
   function confirm() {

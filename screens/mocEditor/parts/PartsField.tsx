@@ -4,7 +4,7 @@ import { Field } from '@/components/forms/Field';
 import { Row } from '@/components/layout/Row';
 import { TextButton } from '@/components/primitives/TextButton';
 import { useColors } from '@/hooks/useColors';
-import { countPieces, getPartKey } from '@/utils/mocParts';
+import { countPieces, getMocPartKey } from '@/utils/mocParts';
 import { formatCount } from '@/utils/numbers';
 
 import { EditablePartRow } from './EditablePartRow';
@@ -21,7 +21,7 @@ export function PartsField({ editor }: { editor: PartsEditor }) {
       <ListCard>
         {parts.slice(0, PREVIEW_ROW_COUNT).map((part) => (
           <EditablePartRow
-            key={getPartKey(part)}
+            key={getMocPartKey(part)}
             part={part}
             color={findColor(part.colorId)}
             onEdit={editor.editPart}

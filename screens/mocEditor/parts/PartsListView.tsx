@@ -18,7 +18,7 @@ import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useHardwareBackPress } from '@/hooks/useHardwareBackPress';
 import { joinDetails } from '@/utils/joinDetails';
-import { countPieces, getPartKey } from '@/utils/mocParts';
+import { countPieces, getMocPartKey } from '@/utils/mocParts';
 import { formatCount } from '@/utils/numbers';
 import { createTextMatcher, toSearchKey } from '@/utils/textSearch';
 
@@ -88,7 +88,7 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
       <ScreenLayout header={header} footer={footer} isScrollable={false}>
         <FlashList
           data={visibleParts}
-          keyExtractor={getPartKey}
+          keyExtractor={getMocPartKey}
           renderItem={({ item: part, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === visibleParts.length - 1}>
               <EditablePartRow

@@ -4,7 +4,7 @@ import { useToast } from '@/components/feedback/ToastProvider';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 import type { MocPart } from '@/types/records';
-import { getPartKey, mergeParts } from '@/utils/mocParts';
+import { getMocPartKey, mergeMocParts } from '@/utils/mocParts';
 import { formatCount, formatNumber } from '@/utils/numbers';
 
 import { MAX_PART_QUANTITY, MAX_PART_ROW_COUNT } from '../mocFormValues';
@@ -33,8 +33,8 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
   const replacePart = useCallback(
     (key: string, replacement: MocPart) =>
       updateParts((current) =>
-        mergeParts(
-          current.map((part) => (getPartKey(part) === key ? replacement : part)),
+        mergeMocParts(
+          current.map((part) => (getMocPartKey(part) === key ? replacement : part)),
           MAX_PART_QUANTITY,
         ),
       ),
@@ -42,17 +42,17 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
   );
 
   const editPart = useCallback(
-    (part: MocPart) => setEditedPart({ ...part, replacedKey: getPartKey(part) }),
+    (part: MocPart) => setEditedPart({ ...part, replacedKey: getMocPartKey(part) }),
     [],
   );
 
   function removePart(key: string) {
-    updateParts((current) => current.filter((part) => getPartKey(part) !== key));
+    updateParts((current) => current.filter((part) => getMocPartKey(part) !== key));
   }
 
   /** New rows go to the top, where the form shows them. */
   function addPart(part: MocPart) {
-    const mergedParts = mergeParts([part, ...parts], MAX_PART_QUANTITY);
+    const mergedParts = mergeMocParts([part, ...parts], MAX_PART_QUANTITY);
     if (mergedParts.length > MAX_PART_ROW_COUNT) {
       const message = `A parts list holds at most ${formatNumber(MAX_PART_ROW_COUNT)} rows.`;
       showToast({ tone: 'warning', message });
@@ -69,7 +69,7 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
   function importParts(importedParts: MocPart[]) {
     importView.close();
     replaceAllParts(
-      mergeParts([...parts, ...importedParts], MAX_PART_QUANTITY),
+      mergeMocParts([...parts, ...importedParts], MAX_PART_QUANTITY),
       `${formatCount(importedParts.length, 'row')} imported`,
     );
   }

@@ -1,0 +1,229 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { buildItem } from '@/dev/testing/buildItem';
+import { buildPickedPhoto } from '@/dev/testing/buildPickedPhoto';
+import { renderScreen } from '@/dev/testing/renderApp';
+import { buildPhotoChanges } from '@/dev/testing/sync/startSyncDevice';
+import { selectRecordFiles } from '@/redux/selectors/recordFiles';
+import { selectMocs } from '@/redux/selectors/records';
+import { endSession } from '@/redux/session/sessionThunks';
+import { saveMoc } from '@/redux/sync/saveRecords';
+
+import { MocEditorScreen } from './MocEditorScreen';
+
+const MOC_ID = 'moc-1';
+const COLORS = [
+  { id: 4, name: 'Red', rgb: 'C91A09', isTransparent: false },
+  { id: 14, name: 'Yellow', rgb: 'F2CD37', isTransparent: false },
+];
+const brick = buildItem({ type: 'part', number: '3001', name: 'Brick 2 x 4' });
+const buildPart = (colorId, quantity, item = brick) => ({
+  item,
+  partItemId: item.id,
+  colorId,
+  quantity,
+});
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const pressSwitch = async () => userEvent.press(await screen.findByRole('switch'));
+const typeInto = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Pushes fail, so that the store keeps exactly what the editor saved. */
+async function renderEditor(draft?, { hasPhoto = false } = {}) {
+  let addedFiles;
+  const app = await renderScreen(<MocEditorScreen mocId={draft && MOC_ID} />, {
+    isSignedIn: true,
+    prepare: ({ server, services }) => {
+      server.setError('PUT /mocs', 503, 'service_unavailable');
+      server.setResponse('GET /colors', { items: COLORS });
+      server.setResponse('GET /catalog', { items: [brick], nextCursor: null, totalCount: 1 });
+      addedFiles = hasPhoto ? [{ ...buildPickedPhoto(services), id: 'photo-1' }] : [];
+    },
+    prepareStore: (store) =>
+      draft &&
+      store.dispatch(
+        saveMoc(
+          { id: MOC_ID, title: 'Crane', ...draft },
+          { fileChanges: buildPhotoChanges({ addedFiles }) },
+        ),
+      ),
+  });
+  const getMocs = () => selectMocs(app.store.getState());
+  async function save() {
+    await pressButton('Save');
+    await screen.findByText(/^(MOC saved|Saved\.)/);
+    return getMocs()[0];
+  }
+  return { ...app, getMocs, save };
+}
+
+describe('saving', () => {
+  it('creates a private MOC with the text as typed', async () => {
+    const { save } = await renderEditor();
+
+    await typeInto('Title', " <script>'; --%_ ");
+    await typeInto('Description', 'A crane 🏗️');
+
+    expect(await save()).toMatchObject({
+      title: "<script>'; --%_",
+      description: 'A crane 🏗️',
+      visibility: 'private',
+    });
+  });
+
+  it.each([
+    ['   ', 'Give your MOC a title.'],
+    ['x'.repeat(81), 'Use at most 80 characters.'],
+  ])('refuses the title "%s"', async (title, expectedError) => {
+    const { getMocs } = await renderEditor();
+
+    await typeInto('Title', title);
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+    expect(getMocs()).toEqual([]);
+  });
+
+  it('keeps the form open when the write fails', async () => {
+    const { services } = await renderEditor();
+    await typeInto('Title', 'Crane');
+    services.keyValueStorage.multiSet = () => Promise.reject(new Error('disk full'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crane');
+  });
+
+  it('keeps typed text when the session expires', async () => {
+    const { store } = await renderEditor({});
+    await typeInto('Description', 'Half written');
+
+    await act(() => store.dispatch(endSession('expired')));
+
+    expect(screen.getByLabelText('Description', { hidden: true })).toHaveDisplayValue(
+      'Half written',
+    );
+  });
+
+  it('queues a PDF as instructions', async () => {
+    const { store, services, save } = await renderEditor({});
+    const pdf = { ...buildPickedPhoto(services, '%PDF'), mimeType: 'application/pdf' };
+    services.documentPicker.pickDocuments.mockResolvedValueOnce([pdf]);
+
+    await pressButton('Add a PDF or images');
+    await pressButton(/Choose a PDF/);
+    await screen.findByText('1/100');
+    await save();
+
+    expect(selectRecordFiles(store.getState(), 'moc', MOC_ID, 'instruction')).toMatchObject([
+      { kind: 'pdf', status: 'pending' },
+    ]);
+  });
+
+  it('deletes the MOC after confirmation', async () => {
+    const { getMocs } = await renderEditor({});
+
+    await pressButton('Delete');
+    const sheet = await screen.findByLabelText('Delete this MOC?');
+    await userEvent.press(within(sheet).getByRole('button', { name: 'Delete' }));
+
+    await waitFor(() => expect(getMocs()).toEqual([]));
+  });
+});
+
+describe('publishing', () => {
+  it('is blocked without a photo', async () => {
+    await renderEditor({});
+
+    await pressSwitch();
+
+    expect(screen.getByText('Add at least one photo to publish.')).toBeOnTheScreen();
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  it('asks to accept the community rules first', async () => {
+    const { save } = await renderEditor({}, { hasPhoto: true });
+
+    await pressSwitch();
+    await pressButton(/agree|accept/i);
+
+    expect(await save()).toMatchObject({ visibility: 'published' });
+  });
+
+  it("refuses to save after a published MOC's last photo is removed", async () => {
+    await renderEditor({ visibility: 'published' }, { hasPhoto: true });
+
+    await pressButton('Remove photo 1');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Add a photo, or turn publishing off.')).toBeOnTheScreen();
+  });
+
+  it('is not restored by a form that was open while the MOC was unpublished', async () => {
+    const { store, save } = await renderEditor({ visibility: 'published' }, { hasPhoto: true });
+    await typeInto('Description', 'Edited');
+
+    await act(() => store.dispatch(saveMoc({ id: MOC_ID, title: 'Crane', visibility: 'private' })));
+
+    expect(await save()).toMatchObject({ description: 'Edited', visibility: 'private' });
+  });
+});
+
+describe('the parts list', () => {
+  it('merges an added part into the row of the same part and colour', async () => {
+    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+
+    await pressButton('Add part');
+    await userEvent.press(
+      await within(await screen.findByLabelText('Choose a part')).findByText(brick.name),
+    );
+    await userEvent.press(await screen.findByRole('radio', { name: 'Red' }));
+    await typeInto('Quantity', '5');
+    await pressButton('Add to list');
+
+    expect((await save()).parts).toEqual([buildPart(4, 7)]);
+  });
+
+  it('merges two rows when one takes the colour of the other', async () => {
+    const { save } = await renderEditor({ parts: [buildPart(4, 2), buildPart(14, 3)] });
+
+    await userEvent.press(await screen.findByText('Yellow · 3001'));
+    await pressButton('Colour: Yellow');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Red' }));
+    await pressButton('Update');
+
+    expect((await save()).parts).toEqual([buildPart(4, 5)]);
+  });
+
+  it('changes a quantity in place', async () => {
+    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+
+    await pressButton('Increase quantity of Brick 2 x 4 · Red');
+
+    expect((await save()).parts).toEqual([buildPart(4, 3)]);
+  });
+
+  it('removes a row', async () => {
+    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+
+    await userEvent.press(await screen.findByText('Red · 3001'));
+    await pressButton('Remove');
+
+    expect((await save()).parts).toEqual([]);
+  });
+
+  it('renders only the visible rows of 3,000, and finds the last by search', async () => {
+    const parts = Array.from({ length: 3000 }, (_, index) =>
+      buildPart(4, 1, buildItem({ type: 'part', number: `p${index}`, name: `Tile ${index}` })),
+    );
+    await renderEditor({ parts });
+
+    await pressButton(/See the whole list/);
+    expect((await screen.findAllByText(/^Tile \d+$/)).length).toBeLessThan(50);
+    fireEvent.changeText(screen.getByRole('searchbox'), 'tile 2999');
+
+    expect(await screen.findByText('Tile 2999')).toBeOnTheScreen();
+  });
+});
