@@ -3,7 +3,6 @@ import { ColorPickerSheet } from '@/components/catalog/ColorPickerSheet';
 import { Field } from '@/components/forms/Field';
 import { SelectField } from '@/components/forms/SelectField';
 import { Stepper } from '@/components/forms/Stepper';
-import { Row } from '@/components/layout/Row';
 import { ColorSwatch } from '@/components/primitives/ColorSwatch';
 import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -22,24 +21,21 @@ export function LotSection({ form, itemId }: LotSectionProps) {
 
   return (
     <Card>
-      <Row align="flex-start" isWrapping>
-        <SelectField
-          label="Colour"
-          placeholder="Choose"
-          flex={1}
-          valueText={color?.name ?? null}
-          leading={color && <ColorSwatch rgb={color.rgb} size={18} />}
-          onPress={colorSheet.open}
+      <SelectField
+        label="Colour"
+        placeholder="Choose a colour"
+        valueText={color?.name ?? null}
+        leading={color && <ColorSwatch rgb={color.rgb} size={18} />}
+        onPress={colorSheet.open}
+      />
+      <Field label="Quantity">
+        <Stepper
+          label="Quantity"
+          value={quantity}
+          maximum={COPY_LIMITS.quantity.maximum}
+          onChange={(value) => form.setFieldValue('quantity', value)}
         />
-        <Field label="Quantity">
-          <Stepper
-            label="Quantity"
-            value={quantity}
-            maximum={COPY_LIMITS.quantity.maximum}
-            onChange={(value) => form.setFieldValue('quantity', value)}
-          />
-        </Field>
-      </Row>
+      </Field>
       <ColorPickerSheet
         isOpen={colorSheet.isOpen}
         onClose={colorSheet.close}

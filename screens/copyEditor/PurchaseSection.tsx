@@ -19,6 +19,7 @@ export function PurchaseSection({ form }: { form: CopyForm }) {
       <Card>
         <PriceField
           label="Purchase price"
+          placeholder="What you paid"
           hint={values.quantity > 1 ? 'For the whole lot' : undefined}
           currency={values.purchaseCurrency}
           currencies={currencies}

@@ -102,6 +102,7 @@ export function SaleSheet({ copy, onClose, onSold }: SaleSheetProps) {
       )}
       <PriceField
         label="Sale price"
+        placeholder="What you received"
         hint={
           values.soldQuantity > 1
             ? `For all ${formatCount(values.soldQuantity, 'piece')}`

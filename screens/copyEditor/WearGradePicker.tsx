@@ -1,8 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/primitives/AppText';
 import { ScalePressable } from '@/components/primitives/ScalePressable';
-import { createStyleHook, RADIUS, SIZE, SPACING } from '@/components/theme';
+import { createStyleHook, RADIUS, SPACING } from '@/components/theme';
 import { WEAR_GRADES, WEAR_LABELS } from '@/utils/copyCondition';
 
 interface WearGradePickerProps {
@@ -10,8 +10,12 @@ interface WearGradePickerProps {
   onChange: (wearGrade: number) => void;
 }
 
+/** Fits the longest label. With large text the tiles wrap. */
+const MIN_TILE_WIDTH = 52;
+
 export function WearGradePicker({ value, onChange }: WearGradePickerProps) {
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label="Wear grade" style={styles.tiles}>
       {WEAR_GRADES.map((wearGrade) => {
@@ -24,7 +28,7 @@ export function WearGradePicker({ value, onChange }: WearGradePickerProps) {
             aria-label={`${wearGrade}, ${WEAR_LABELS[wearGrade]}`}
             aria-checked={isSelected}
             onPress={() => onChange(wearGrade)}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={[styles.tile, { minWidth }, isSelected && styles.selected]}
           >
             <AppText variant="title2" color={color}>
               {wearGrade}
@@ -47,10 +51,8 @@ export function WearGradePicker({ value, onChange }: WearGradePickerProps) {
 const useStyles = createStyleHook((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
-    minWidth: SIZE.touchTarget + SPACING.md,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.tile,
     borderWidth: 1.5,

@@ -6,7 +6,6 @@ import { Chip } from '@/components/forms/Chip';
 import { ChipRow } from '@/components/forms/ChipRow';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Column } from '@/components/layout/Column';
-import { AppText } from '@/components/primitives/AppText';
 import { ColorSwatch } from '@/components/primitives/ColorSwatch';
 import { SPACING } from '@/components/theme';
 import { useColors } from '@/hooks/useColors';
@@ -62,11 +61,10 @@ export function CheckFilterBar({ rows, filter, onChange }: CheckFilterBarProps) 
           />
         ))}
       </ChipRow>
-      <AppText variant="caption" color="textMuted">
-        Tick a part when all its pieces are there. Tap its name if some are missing.
-      </AppText>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingBottom: SPACING.section } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACING.page, paddingTop: SPACING.lg },
+});

@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CardSegment } from '@/components/cards/CardSegment';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { usePageContentStyle } from '@/components/layout/usePageContentStyle';
+import { AppText } from '@/components/primitives/AppText';
+import { SPACING } from '@/components/theme';
 import { useColors } from '@/hooks/useColors';
 import type { Copy } from '@/types/records';
 
@@ -72,12 +75,21 @@ export function PartsChecklist({ copy, rows, draft }: PartsChecklistProps) {
         />
       }
     >
+      <CheckFilterBar rows={rows} filter={filter} onChange={setFilter} />
       <FlashList
+        // A new filter starts at the top of its list.
+        key={`${filter.status}:${filter.colorId}`}
         data={visibleRows}
         keyExtractor={(row) => row.key}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
-        ListHeaderComponent={<CheckFilterBar rows={rows} filter={filter} onChange={setFilter} />}
+        contentContainerStyle={{ ...contentStyle, paddingTop: SPACING.xs }}
+        ListHeaderComponent={
+          visibleRows.length > 0 ? (
+            <AppText variant="caption" color="textMuted" style={styles.hint}>
+              Tick a part when all its pieces are there. Tap its name if some are missing.
+            </AppText>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             isCompact
@@ -114,3 +126,5 @@ export function PartsChecklist({ copy, rows, draft }: PartsChecklistProps) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: SPACING.section } });
