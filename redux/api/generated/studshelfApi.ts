@@ -857,7 +857,7 @@ export type Copy = {
   id: string;
   createdAt: string;
   updatedAt: string;
-  deletedAt: null;
+  deletedAt: null | null;
   itemId: string;
   colorId: number | null;
   quantity: number;
@@ -948,7 +948,7 @@ export type WishlistEntry = {
   id: string;
   createdAt: string;
   updatedAt: string;
-  deletedAt: null;
+  deletedAt: null | null;
   itemId: string;
   notes: string;
   item: ItemSummary;
@@ -989,7 +989,7 @@ export type Moc = {
   id: string;
   createdAt: string;
   updatedAt: string;
-  deletedAt: null;
+  deletedAt: null | null;
   title: string;
   description: string;
   visibility: "private" | "published";

@@ -17,7 +17,7 @@ export const recordHeaderSchema = z.object({
   id: uuidSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
-  deletedAt: z.null().openapi({ type: 'string', enum: [null] }),
+  deletedAt: z.null().meta({ type: 'string', nullable: true, enum: [null] }),
 });
 
 const tombstoneSchema = z
