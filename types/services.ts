@@ -88,7 +88,7 @@ export interface DocumentPicker {
 }
 
 export interface ImageCache {
-  prefetchImages(urls: string[]): Promise<void>;
+  prefetchImages(urls: string[], headers?: Record<string, string>): Promise<void>;
   clearImages(): Promise<void>;
 }
 

@@ -8,10 +8,13 @@ jest.mock('expo-image', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-it('prefetches to disk', async () => {
-  await imageCache.prefetchImages(['https://example.com/a.jpg']);
+it('prefetches to disk with the given headers', async () => {
+  await imageCache.prefetchImages(['https://example.com/a.jpg'], { Authorization: 'Bearer token' });
 
-  expect(Image.prefetch).toHaveBeenCalledWith(['https://example.com/a.jpg'], 'disk');
+  expect(Image.prefetch).toHaveBeenCalledWith(['https://example.com/a.jpg'], {
+    cachePolicy: 'disk',
+    headers: { Authorization: 'Bearer token' },
+  });
 });
 
 it('does not prefetch an empty list', async () => {
