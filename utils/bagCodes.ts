@@ -1,4 +1,4 @@
-export const REPEAT_READ_INTERVAL_MS = 2000;
+const REPEAT_READ_INTERVAL_MS = 2000;
 
 // A box decodes as "6472866 249S3 13960369 025303"; only the first field identifies its contents.
 const CONTENT_FIELD_PATTERN = /^(\d{7})\s/;

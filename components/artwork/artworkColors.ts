@@ -1,6 +1,6 @@
 import { hashText, selectByHash } from './hashText';
 
-export interface BoxColors {
+interface BoxColors {
   boxColor: string;
   bandColor: string;
 }

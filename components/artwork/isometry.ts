@@ -18,7 +18,7 @@ interface Frame {
 
 export type Point3D = readonly [x: number, y: number, z: number];
 
-export function projectPoint([x, y, z]: Point3D): [number, number] {
+function projectPoint([x, y, z]: Point3D): [number, number] {
   return [(x - y) * 0.866, (x + y) * 0.5 - z * 1.2];
 }
 

@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: Colors;
 }
