@@ -25,7 +25,7 @@ function listPresets(bounds: YearRange, currentYear: number) {
   const currentDecade = currentYear - (currentYear % 10);
   const decades = range(currentDecade, bounds.from - 10, -10).map((from) => ({
     label: `${from}s`,
-    yearRange: { from, to: from + 9 },
+    yearRange: { from, to: Math.min(from + 9, Math.max(bounds.to, currentYear)) },
   }));
   return [{ label: 'This year', yearRange: { from: currentYear, to: currentYear } }, ...decades];
 }

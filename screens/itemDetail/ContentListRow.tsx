@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
+
 import { PartRow } from '@/components/cards/PartRow';
-import { openItemDetail } from '@/components/catalog/openItemDetail';
 import type { Color, ContentRow } from '@/redux/api/generated/studshelfApi';
 
 interface ContentListRowProps {
@@ -8,14 +9,15 @@ interface ContentListRowProps {
 }
 
 export function ContentListRow({ row, color }: ContentListRowProps) {
-  const { item, imageUrl, quantity } = row;
+  const { item, colorId, imageUrl, quantity } = row;
+  const queryString = colorId === null ? '' : `?colorId=${colorId}`;
   return (
     <PartRow
       item={item}
       color={color}
       imageUrl={imageUrl}
       quantity={quantity}
-      onPress={() => openItemDetail(item)}
+      onPress={() => router.push(`/items/${item.id}${queryString}`)}
     />
   );
 }

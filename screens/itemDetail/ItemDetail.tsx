@@ -12,7 +12,7 @@ import { PartCoverageCard } from '@/components/partCoverage/PartCoverageCard';
 import { ValuePanel } from '@/components/values/ValuePanel';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { CatalogItemRequest } from '@/hooks/useCatalogItem';
-import type { ColorVariant, ItemSummary } from '@/redux/api/generated/studshelfApi';
+import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 import { selectOwnedCount } from '@/redux/selectors/records';
 import { formatItemTitle } from '@/utils/itemLabels';
 import { joinDetails } from '@/utils/joinDetails';
@@ -29,16 +29,19 @@ import { RelatedLinks } from './RelatedLinks';
 interface ItemDetailProps {
   summary: ItemSummary;
   request: CatalogItemRequest;
+  /** The color of the contents row that led to a part. */
+  initialColorId: number | null;
 }
 
 /** About where the hero's name has scrolled under the header. */
 const TITLE_SCROLL_OFFSET = 100;
 
 /** Shows what is known at once, and the rest when the full item has loaded. */
-export function ItemDetail({ summary, request }: ItemDetailProps) {
+export function ItemDetail({ summary, request, initialColorId }: ItemDetailProps) {
   const { item, valueRanges, cachedAt, isError, refetch } = request;
   const [isTitleShown, setIsTitleShown] = useState(false);
-  const [colorVariant, setColorVariant] = useState<ColorVariant | null>(null);
+  const [selectedColorId, setSelectedColorId] = useState(initialColorId);
+  const colorVariant = item?.colorVariants.find(({ colorId }) => colorId === selectedColorId);
   const ownedCount = useAppSelector((state) => selectOwnedCount(state, summary.id));
   const contentStyle = usePageContentStyle({ hasFooter: true });
   const subtitle = joinDetails([formatItemTitle(summary), summary.theme, summary.year]);
@@ -60,7 +63,11 @@ export function ItemDetail({ summary, request }: ItemDetailProps) {
           setIsTitleShown(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
       >
-        <ItemHero item={summary} colorVariant={colorVariant} ownedCount={ownedCount} />
+        <ItemHero
+          item={summary}
+          colorVariant={colorVariant ?? item?.colorVariants[0]}
+          ownedCount={ownedCount}
+        />
         <Column gap="section" style={contentStyle}>
           <ConnectionBanner
             message={
@@ -73,8 +80,8 @@ export function ItemDetail({ summary, request }: ItemDetailProps) {
           {item && (
             <KnownColors
               variants={item.colorVariants}
-              value={colorVariant}
-              onChange={setColorVariant}
+              value={selectedColorId}
+              onChange={setSelectedColorId}
             />
           )}
           {valueRanges && <ValuePanel item={summary} valueRanges={valueRanges} />}

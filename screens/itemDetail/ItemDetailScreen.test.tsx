@@ -117,6 +117,14 @@ it("opens the Copy Editor with a part's chosen color", async () => {
   expect(app.getUrl()).toBe(`/copies/new?itemId=${part.id}&colorId=4`);
 });
 
+it('opens a part in the color of its contents row', async () => {
+  const app = await renderItem(explorer);
+
+  await userEvent.press(await screen.findByText('Brick 2 x 4'));
+
+  expect(app.getUrl()).toBe(`/items/${brick.id}?colorId=4`);
+});
+
 it('filters the contents by color name', async () => {
   await renderItem(explorer, { path: '/contents?section=parts' });
   await screen.findByText('Red · 3001');

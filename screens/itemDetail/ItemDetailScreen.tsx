@@ -9,7 +9,7 @@ import { ItemDetail } from './ItemDetail';
 import { ItemPlaceholderScreen } from './ItemPlaceholderScreen';
 
 export function ItemDetailScreen() {
-  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const { itemId, colorId } = useLocalSearchParams<{ itemId: string; colorId?: string }>();
   const request = useCatalogItem(itemId);
   const { keyValueStorage, crashReporter } = useServices();
   const viewedItem = request.item && request.summary;
@@ -23,5 +23,12 @@ export function ItemDetailScreen() {
   if (!request.summary || request.isNotFound) {
     return <ItemPlaceholderScreen request={request} />;
   }
-  return <ItemDetail key={itemId} summary={request.summary} request={request} />;
+  return (
+    <ItemDetail
+      key={itemId}
+      summary={request.summary}
+      request={request}
+      initialColorId={colorId ? Number(colorId) : null}
+    />
+  );
 }

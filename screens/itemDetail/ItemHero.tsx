@@ -16,7 +16,7 @@ import { formatNumber } from '@/utils/numbers';
 
 interface ItemHeroProps {
   item: ItemSummary;
-  colorVariant: ColorVariant | null;
+  colorVariant: ColorVariant | undefined;
   ownedCount: number;
 }
 
