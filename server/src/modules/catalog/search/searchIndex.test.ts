@@ -42,6 +42,8 @@ const index = await SearchIndex.build([
   buildDocument('set', '6000-1', 'Police Car'),
   buildDocument('set', '214.10-1', 'Windows and Doors'),
   buildDocument('set', 'McDR6US-1', 'Curve Chaser'),
+  buildDocument('part', '90003', 'Sticker Sheet for Set McDR6US-1'),
+  buildDocument('minifig', 'fig-000300', 'Lion Knight'),
   buildDocument('part', '3001', 'Brick 2 x 4', { appearanceCount: 10 }),
   buildDocument('part', '3004', 'Brick 1 x 2', { appearanceCount: 20 }),
 ]);
@@ -100,6 +102,10 @@ describe('ranking', () => {
 
   it('puts a whole word before a prefix', () => {
     expect(searchNumbers('car')).toEqual(['6000-1', '3750-1']);
+  });
+
+  it('counts a plural or a possessive as a whole word', () => {
+    expect(searchNumbers('knight')[0]).toBe('10305-1');
   });
 
   it('orders equal matches as large sets, small sets, minifigs, parts and gear', () => {

@@ -70,8 +70,11 @@ export class TermMatcher {
     const number = terms.join('-');
     const wholeWordMask = termsMask | (termsMask << WHOLE_WORD_SHIFT);
     this.markDocuments(this.words.findExact(word), wholeWordMask);
+    // A plural or a possessive: "luke" is a whole word of "Luke's X-Wing".
+    this.markDocuments(this.words.findExact(`${word}s`), wholeWordMask);
     this.markDocuments(this.compounds.findExact(word), wholeWordMask);
     this.markDocuments(this.numbers.findExact(number), wholeWordMask);
+    this.markDocuments(this.numbers.findByPrefix(`${number}-`), wholeWordMask);
     this.markDocuments(this.words.findByPrefix(word), termsMask);
     this.markDocuments(this.numbers.findByPrefix(number), termsMask);
   }
