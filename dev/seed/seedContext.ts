@@ -24,7 +24,7 @@ export function createApiClient({ apiUrl }: SeedOptions, token?: string): AxiosI
 /** Writes `files` to a temporary directory that exists while `task` runs. */
 export async function runWithTemporaryFiles(
   files: Record<string, string>,
-  task: (directory: string) => Promise<void>,
+  task: (directory: string) => Promise<unknown>,
 ): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'studshelf-seed-'));
   try {
