@@ -37,10 +37,7 @@ export function SignInForm(formState: SignInFormState) {
   return (
     <Column gap="lg">
       {rejectionReason === 'expired' && (
-        <Banner
-          title="You were signed out"
-          message="Sign in again: none of your changes are lost."
-        />
+        <Banner title="You were signed out" message="Your changes are kept until you sign in." />
       )}
       {rejectionReason === 'account_deleted' && (
         <Banner title="Your account was deleted" message="Its data was removed from this phone." />
