@@ -31,7 +31,7 @@ async function renderPanel({
         ? server.setResponse(route, { currency: 'USD', months })
         : server.setError(route, 500, 'internal_error'),
   });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
 }
 
 it('shows a range with its sample size and window', async () => {
@@ -76,7 +76,7 @@ it('describes the history chart to screen readers', async () => {
 it('omits the chart when no month had a range', async () => {
   await renderPanel({ months: [] });
 
-  expect(screen.queryByText('Last 12 months')).toBeNull();
+  expect(screen.queryByText('Last 12 months')).not.toBeOnTheScreen();
 });
 
 it('offers a retry when the history fails to load', async () => {

@@ -78,7 +78,7 @@ it('narrows the list and the total to a filter', async () => {
   await press('radio', 'Sets');
 
   expect(await screen.findByText('1 of 1 copy valued')).toBeOnTheScreen();
-  expect(screen.queryByText('Harpy')).toBeNull();
+  expect(screen.queryByText('Harpy')).not.toBeOnTheScreen();
 });
 
 it('offers to clear a search that matches nothing', async () => {
