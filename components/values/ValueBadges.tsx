@@ -15,7 +15,7 @@ export function ValueBadges({ computedAt, hasSampleData }: ValueBadgesProps) {
       {isStale(computedAt, clock.getCurrentTime()) && (
         <Badge tone="warning" icon="time-outline" label="stale" />
       )}
-      {hasSampleData && <Badge tone="info" label="Sample data" />}
+      {hasSampleData && <Badge tone="selected" label="Sample data" />}
     </>
   );
 }

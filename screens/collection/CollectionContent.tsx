@@ -38,6 +38,7 @@ const EMPTY_SUBTITLES: Record<Segment, string> = {
 export function CollectionContent() {
   const [segment, setSegment] = useState<Segment>('owned');
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
   const { selectedIds, startSelection, endSelection, toggleCopies } = useCopySelection();
   const { valuation, isLoading, isError, refetch } = useValuation();
@@ -68,7 +69,8 @@ export function CollectionContent() {
     <>
       <CollectionHeader
         summary={isEmpty ? null : summary}
-        subtitle={isEmpty ? EMPTY_SUBTITLES[segment] : undefined}
+        emptySubtitle={EMPTY_SUBTITLES[segment]}
+        isCollapsed={isSearchFocused}
         isFiltered={matchCount < records.length}
         isValuationLoading={isLoading}
         valuation={valuation}
@@ -92,6 +94,7 @@ export function CollectionContent() {
             hasCopyFilters={segment !== 'wishlist'}
             filter={filter}
             onFilterChange={setFilter}
+            onSearchFocusChange={setIsSearchFocused}
             sortOrder={sortOrder}
             onSortOrderChange={setSortOrder}
           />

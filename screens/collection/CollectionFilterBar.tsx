@@ -20,6 +20,7 @@ interface CollectionFilterBarProps {
   hasCopyFilters: boolean;
   filter: CollectionFilter;
   onFilterChange: (filter: CollectionFilter) => void;
+  onSearchFocusChange: (isFocused: boolean) => void;
   sortOrder: SortOrder;
   onSortOrderChange: (sortOrder: SortOrder) => void;
 }
@@ -55,6 +56,7 @@ export function CollectionFilterBar({
   hasCopyFilters,
   filter,
   onFilterChange,
+  onSearchFocusChange,
   sortOrder,
   onSortOrderChange,
 }: CollectionFilterBarProps) {
@@ -68,6 +70,8 @@ export function CollectionFilterBar({
         <SearchField
           flex={1}
           placeholder="Search your collection"
+          onFocus={() => onSearchFocusChange(true)}
+          onBlur={() => onSearchFocusChange(false)}
           value={filter.query}
           onChangeText={(query) => updateFilter({ query })}
         />

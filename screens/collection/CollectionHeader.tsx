@@ -19,7 +19,9 @@ import type { SegmentSummary } from './segmentSummary';
 interface CollectionHeaderProps {
   /** Null for an empty segment. */
   summary: SegmentSummary | null;
-  subtitle: string | undefined;
+  emptySubtitle: string;
+  /** Reduces the summary to the subtitle, which leaves room for results above the keyboard. */
+  isCollapsed: boolean;
   isFiltered: boolean;
   isValuationLoading: boolean;
   valuation: ValuationIndex;
@@ -31,18 +33,20 @@ const MAX_DISPLAY_LENGTH = 16;
 
 export function CollectionHeader({
   summary,
-  subtitle,
+  emptySubtitle,
+  isCollapsed,
   isFiltered,
   isValuationLoading,
   valuation,
   onStartSelection,
 }: CollectionHeaderProps) {
   const headline = isValuationLoading ? 'Valuing…' : (summary?.headline ?? 'No value yet');
+  const collapsedSubtitle = isCollapsed ? summary?.coverageText : undefined;
   return (
     <ScreenHeader
       variant="tab"
       title="Collection"
-      subtitle={subtitle}
+      subtitle={summary ? collapsedSubtitle : emptySubtitle}
       trailing={
         <>
           <IconButton
@@ -56,7 +60,7 @@ export function CollectionHeader({
         </>
       }
     >
-      {summary && (
+      {summary && !isCollapsed && (
         <Column gap="lg">
           <View>
             <Row gap="sm" isWrapping style={styles.labelRow}>
@@ -97,7 +101,7 @@ export function CollectionHeader({
 }
 
 const styles = StyleSheet.create({
-  labelRow: { minHeight: SIZE.badge },
+  labelRow: { minHeight: SIZE.badge, alignContent: 'center' },
   label: { flexGrow: 1, flexShrink: 1 },
   coverage: { flexShrink: 1 },
 });

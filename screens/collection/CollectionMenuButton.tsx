@@ -18,7 +18,7 @@ const NAVIGATION_ACTIONS: SheetAction[] = [
   },
   {
     label: 'Import',
-    description: 'From Brickset, BrickLink, a spreadsheet and more',
+    description: 'From another app or a spreadsheet',
     icon: 'download-outline',
     onPress: () => router.push('/import'),
   },
@@ -36,7 +36,7 @@ export function CollectionMenuButton({ onStartSelection }: CollectionMenuButtonP
     ? [
         {
           label: 'Select copies',
-          description: 'Set the condition of, move or delete several',
+          description: 'Edit, move or delete several at once',
           icon: 'checkmark-circle-outline',
           onPress: onStartSelection,
         },

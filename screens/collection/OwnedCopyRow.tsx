@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CardSegment } from '@/components/cards/CardSegment';
 import { CheckMark } from '@/components/forms/CheckMark';
 import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { MediaImage } from '@/components/media/MediaImage';
 import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
@@ -48,7 +49,7 @@ export const OwnedCopyRow = memo(function OwnedCopyRow({
         onLongPress={() => onToggle([copy.id])}
         style={styles.row}
       >
-        <Badge tone={copy.sealed ? 'selected' : 'neutral'} label={getGradeLabel(copy)} />
+        <Row style={styles.grade}><Badge tone={copy.sealed ? 'selected' : 'neutral'} label={getGradeLabel(copy)} /></Row>
         <Column gap="xxs" flex={1}>
           <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {getConditionSummary(copy, colorName)}
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.lg,
   },
+  grade: { minWidth: 64 },
   cover: { width: 32, height: 32, borderRadius: SPACING.md, overflow: 'hidden' },
 });

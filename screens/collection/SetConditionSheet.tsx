@@ -73,7 +73,7 @@ export function SetConditionSheet(props: BulkSheetProps) {
       onClose={onClose}
       icon="sparkles-outline"
       title="Set condition"
-      subtitle={`For ${countText}. “Keep” leaves each one as it is.`}
+      subtitle={`For ${countText}`}
       footer={
         <Button
           label="Apply"

@@ -15,7 +15,6 @@ import { ValueLine } from '@/components/values/ValueLine';
 import { WishlistButton } from '@/components/values/WishlistButton';
 import type { GradeRange } from '@/redux/api/generated/studshelfApi';
 import type { WishlistEntry } from '@/types/records';
-import { describeItem } from '@/utils/itemLabels';
 
 interface WishlistRowProps {
   entry: WishlistEntry;
@@ -33,7 +32,7 @@ export const WishlistRow = memo(function WishlistRow({
     <ListCard>
       <Row style={styles.heading}>
         <ScalePressable onPress={() => router.push(`/items/${item.id}`)} style={styles.fill}>
-          <ItemHeading item={item} detail={describeItem(item)} />
+          <ItemHeading item={item} detail={item.theme ?? ''} />
         </ScalePressable>
         <WishlistButton item={item} />
         <IconButton

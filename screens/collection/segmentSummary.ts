@@ -70,7 +70,7 @@ export function summarizeWishlist(
   const values = entries.flatMap((entry) => getWishlistValue(entry, valuation) ?? []);
   const value = values.reduce(addBounds, null);
   return {
-    label: 'Estimated cost, used if possible',
+    label: 'Estimated cost',
     headline: value && formatMoneyRange(value.low, value.high, valuation.currency),
     coverageText: `${formatNumber(values.length)} of ${formatCount(entries.length, 'item')} valued`,
     coverageFraction: values.length / Math.max(entries.length, 1),

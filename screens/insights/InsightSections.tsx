@@ -29,7 +29,7 @@ function RealizedGainCard({ sales, currency }: { sales: SalesTotals; currency: s
   return (
     <InsightCard
       title="Realised gain"
-      caption={`Covers ${formatCoverage(gain.copyCount, copyCount)} sold: those with both prices`}
+      caption={`Covers ${formatCoverage(gain.copyCount, copyCount)} sold, with both prices`}
     >
       <AppText variant="title1" color={gain.amount < 0 ? 'dangerText' : 'successText'}>
         {formatSignedMoney(gain.amount, currency)}
@@ -49,7 +49,7 @@ export function InsightSections({ statistics, valuation }: InsightSectionsProps)
         <InsightCard
           title="Estimated value"
           badges={<ValueBadges computedAt={computedAt} hasSampleData={hasSampleData} />}
-          caption={`Covers ${formatCoverage(valuedCopyCount, copyCount)}: those with enough recent sales`}
+          caption={`Covers ${formatCoverage(valuedCopyCount, copyCount)}`}
         >
           <AppText variant="heroTitle">{formatMoneyRange(value.low, value.high, currency)}</AppText>
         </InsightCard>

@@ -46,7 +46,7 @@ export function PaidComparisonCard({
     <InsightCard
       title={TITLE}
       badges={<Badge {...getTrendAppearance(comparison)} label={gainText} />}
-      caption={`Covers ${formatCoverage(copyCount, totalCopyCount)}: those with a price paid and a value`}
+      caption={`Covers ${formatCoverage(copyCount, totalCopyCount)}, with a price and a value`}
     >
       <AmountBar
         label="You paid"
