@@ -1,20 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
+import { listCopies, pushCopies } from './support/copies';
 import { expect, test } from './support/fixtures';
 
 const VALUE_RANGE = /\$[\d,.]+–[\d,.]+/;
-
-function pushCopies(account, copies: object[]) {
-  const updatedAt = new Date().toISOString();
-  return account.http.put('/copies', {
-    records: copies.map((fields) => ({ id: randomUUID(), updatedAt, ...fields })),
-  });
-}
-
-async function listCopies(account) {
-  const { data } = await account.http.get('/copies');
-  return data.records.filter((record) => record.deletedAt === null);
-}
 
 test('acceptance check 6: two copies of a set show a count of 2 and two conditions', async ({
   page,

@@ -1,6 +1,6 @@
 import type { Grade, GradeRange, Valuation } from '@/redux/api/generated/studshelfApi';
 import type { Copy } from '@/types/records';
-import { getBounds, isSampleRange, type Bounds } from '@/utils/valueRanges';
+import { findBounds, isSampleRange, type Bounds } from '@/utils/valueRanges';
 
 /** The server's Valuation, indexed for look-up by copy. Every amount is in `currency`. */
 export interface ValuationIndex {
@@ -8,6 +8,8 @@ export interface ValuationIndex {
   computedAt: string | null;
   hasSampleData: boolean;
   rangesByItemId: ReadonlyMap<string, GradeRange[]>;
+  /** Parsed once, because totals read them for every copy on every edit. */
+  unitBoundsByItemId: ReadonlyMap<string, Record<Grade, Bounds | null>>;
   convertedAmountsByPriceKey: ReadonlyMap<string, number>;
 }
 
@@ -33,6 +35,15 @@ export function indexValuation({
     computedAt,
     hasSampleData: items.some(({ valueRanges }) => valueRanges.some(isSampleRange)),
     rangesByItemId: new Map(items.map(({ itemId, valueRanges }) => [itemId, valueRanges])),
+    unitBoundsByItemId: new Map(
+      items.map(({ itemId, valueRanges }) => [
+        itemId,
+        {
+          used: findBounds(valueRanges, 'used'),
+          new_sealed: findBounds(valueRanges, 'new_sealed'),
+        },
+      ]),
+    ),
     convertedAmountsByPriceKey: new Map(
       convertedPrices.map((price) => [getPriceKey(price), Number(price.convertedAmount)]),
     ),
@@ -45,11 +56,10 @@ export function getCopyGrade({ sealed }: Pick<Copy, 'sealed'>): Grade {
 
 /** Returns the range of the copy's grade times its quantity, or null if it has none. */
 export function getCopyValue(copy: Copy, valuation: ValuationIndex): Bounds | null {
-  const grade = getCopyGrade(copy);
-  const range = valuation.rangesByItemId
-    .get(copy.itemId)
-    ?.find((candidate) => candidate.grade === grade);
-  return getBounds(range, copy.quantity);
+  const unitBounds = valuation.unitBoundsByItemId.get(copy.itemId)?.[getCopyGrade(copy)];
+  return unitBounds
+    ? { low: unitBounds.low * copy.quantity, high: unitBounds.high * copy.quantity }
+    : null;
 }
 
 export function getPurchasePrice(copy: Copy): Price {

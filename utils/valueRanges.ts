@@ -13,12 +13,16 @@ const MS_PER_HOUR = 3_600_000;
 const STALE_AGE_HOURS = 48;
 const SAMPLE_SOURCE = 'sample';
 
-/** Returns the bounds for `quantity` pieces, or null when there are too few sales. */
-export function getBounds(range: GradeRange | undefined, quantity = 1): Bounds | null {
+/** Returns the unrounded bounds of one piece, or null when there are too few sales. */
+export function getBounds(range: GradeRange | undefined): Bounds | null {
   if (!range || range.unitLow === null || range.unitHigh === null) {
     return null;
   }
-  return { low: Number(range.unitLow) * quantity, high: Number(range.unitHigh) * quantity };
+  return { low: Number(range.unitLow), high: Number(range.unitHigh) };
+}
+
+export function findBounds(ranges: readonly GradeRange[], grade: Grade): Bounds | null {
+  return getBounds(ranges.find((range) => range.grade === grade));
 }
 
 export function addBounds(first: Bounds | null, second: Bounds | null): Bounds | null {

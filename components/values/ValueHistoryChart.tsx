@@ -7,7 +7,7 @@ import { ValueBand } from '@/components/values/ValueBand';
 import type { Grade, GradeRange } from '@/redux/api/generated/studshelfApi';
 import { formatMoneyRange, formatRoundedMoney } from '@/utils/money';
 import { createValueAxis } from '@/utils/valueAxis';
-import { getBounds, GRADE_LABELS } from '@/utils/valueRanges';
+import { findBounds, GRADE_LABELS } from '@/utils/valueRanges';
 
 export interface HistoryPoint {
   label: string;
@@ -30,14 +30,10 @@ const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 8;
 const POINTS_PER_LABEL = 3;
 
-function getPointBounds({ valueRanges }: HistoryPoint, grade: Grade) {
-  return getBounds(valueRanges.find((range) => range.grade === grade));
-}
-
 function describeChart({ points, grades, currency }: ValueHistoryChartProps): string {
   const descriptions = grades.map((grade) => {
     const ranges = points.flatMap((point, index) => {
-      const bounds = index % POINTS_PER_LABEL === 0 && getPointBounds(point, grade);
+      const bounds = index % POINTS_PER_LABEL === 0 && findBounds(point.valueRanges, grade);
       return bounds ? `${point.label} ${formatMoneyRange(bounds.low, bounds.high, currency)}` : [];
     });
     return `${GRADE_LABELS[grade]}: ${ranges.join(', ')}`;
@@ -51,7 +47,9 @@ export function ValueHistoryChart(props: ValueHistoryChartProps) {
   const [width, setWidth] = useState(0);
 
   const axis = createValueAxis(
-    points.flatMap((point) => grades.flatMap((grade) => getPointBounds(point, grade) ?? [])),
+    points.flatMap((point) =>
+      grades.flatMap((grade) => findBounds(point.valueRanges, grade) ?? []),
+    ),
   );
   const tickLabels = axis.ticks.map((tick) => formatRoundedMoney(tick, currency));
   const plotLeft =
@@ -109,7 +107,7 @@ export function ValueHistoryChart(props: ValueHistoryChartProps) {
             key={grade}
             grade={grade}
             points={points.map((point, index) => {
-              const bounds = getPointBounds(point, grade);
+              const bounds = findBounds(point.valueRanges, grade);
               return bounds && { x: getX(index), lowY: getY(bounds.low), highY: getY(bounds.high) };
             })}
           />

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -57,6 +57,7 @@ export function CollectionContent() {
   function changeSegment(nextSegment: Segment) {
     setSegment(nextSegment);
     setFilter(EMPTY_FILTER);
+    Keyboard.dismiss();
     endSelection();
   }
 
@@ -70,7 +71,7 @@ export function CollectionContent() {
       <CollectionHeader
         summary={isEmpty ? null : summary}
         emptySubtitle={EMPTY_SUBTITLES[segment]}
-        isCollapsed={isSearchFocused}
+        isCollapsed={isSearchFocused || filter.query !== ''}
         isFiltered={matchCount < records.length}
         isValuationLoading={isLoading}
         valuation={valuation}

@@ -11,6 +11,7 @@ import { AppText } from '@/components/primitives/AppText';
 import { IconButton } from '@/components/primitives/IconButton';
 import { SIZE } from '@/components/theme';
 import { ValueBadges } from '@/components/values/ValueBadges';
+import { joinDetails } from '@/utils/joinDetails';
 import type { ValuationIndex } from '@/utils/valuation';
 
 import { CollectionMenuButton } from './CollectionMenuButton';
@@ -20,7 +21,7 @@ interface CollectionHeaderProps {
   /** Null for an empty segment. */
   summary: SegmentSummary | null;
   emptySubtitle: string;
-  /** Reduces the summary to the subtitle, which leaves room for results above the keyboard. */
+  /** Reduces the summary to one line, which leaves room for results above the keyboard. */
   isCollapsed: boolean;
   isFiltered: boolean;
   isValuationLoading: boolean;
@@ -41,12 +42,11 @@ export function CollectionHeader({
   onStartSelection,
 }: CollectionHeaderProps) {
   const headline = isValuationLoading ? 'Valuing…' : (summary?.headline ?? 'No value yet');
-  const collapsedSubtitle = isCollapsed ? summary?.coverageText : undefined;
   return (
     <ScreenHeader
       variant="tab"
       title="Collection"
-      subtitle={summary ? collapsedSubtitle : emptySubtitle}
+      subtitle={summary ? undefined : emptySubtitle}
       trailing={
         <>
           <IconButton
@@ -60,6 +60,11 @@ export function CollectionHeader({
         </>
       }
     >
+      {summary && isCollapsed && (
+        <AppText variant="bodySmall" color="onHeaderMuted">
+          {joinDetails([summary.headline, summary.coverageText])}
+        </AppText>
+      )}
       {summary && !isCollapsed && (
         <Column gap="lg">
           <View>

@@ -49,7 +49,9 @@ export const OwnedCopyRow = memo(function OwnedCopyRow({
         onLongPress={() => onToggle([copy.id])}
         style={styles.row}
       >
-        <Row style={styles.grade}><Badge tone={copy.sealed ? 'selected' : 'neutral'} label={getGradeLabel(copy)} /></Row>
+        <Row style={styles.grade}>
+          <Badge tone={copy.sealed ? 'selected' : 'neutral'} label={getGradeLabel(copy)} />
+        </Row>
         <Column gap="xxs" flex={1}>
           <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {getConditionSummary(copy, colorName)}

@@ -6,7 +6,7 @@ import {
   getSaleAmount,
   type ValuationIndex,
 } from '@/utils/valuation';
-import { addBounds, getBounds, type Bounds } from '@/utils/valueRanges';
+import { addBounds, type Bounds } from '@/utils/valueRanges';
 
 import { compareKeys, sortEntries, type SortFields, type SortOrder } from './collectionSort';
 
@@ -75,10 +75,8 @@ export function getWishlistValue(
   { itemId }: WishlistEntry,
   valuation: ValuationIndex,
 ): Bounds | null {
-  const valueRanges = valuation.rangesByItemId.get(itemId) ?? [];
-  const findBounds = (grade: GradeRange['grade']) =>
-    getBounds(valueRanges.find((range) => range.grade === grade));
-  return findBounds('used') ?? findBounds('new_sealed');
+  const unitBounds = valuation.unitBoundsByItemId.get(itemId);
+  return unitBounds?.used ?? unitBounds?.new_sealed ?? null;
 }
 
 export function buildWishlistRows(
