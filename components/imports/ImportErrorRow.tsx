@@ -7,7 +7,7 @@ import { SPACING } from '@/components/theme';
 import type { ImportRowError } from '@/types/imports';
 import { getSuggestedFix } from '@/utils/importPlan';
 
-import { getRowErrorTitle, ROW_ERROR_TEXTS } from './rowErrorTexts';
+import { getRowErrorTitle, hasUncertainItem, ROW_ERROR_TEXTS } from './rowErrorTexts';
 
 interface ImportErrorRowProps {
   rowError: ImportRowError;
@@ -18,7 +18,7 @@ interface ImportErrorRowProps {
 export function ImportErrorRow({ rowError, isSkipped, onFix }: ImportErrorRowProps) {
   const { reason, action } = ROW_ERROR_TEXTS[rowError.code];
   const title = getRowErrorTitle(rowError);
-  const suggestedItem = action === 'Search' ? getSuggestedFix(rowError)?.item : undefined;
+  const suggestedItem = hasUncertainItem(rowError) ? getSuggestedFix(rowError)?.item : undefined;
   const actionLabel = suggestedItem ? 'Choose' : action;
   return (
     <ListRow

@@ -16,7 +16,8 @@ const MESSAGES_BY_CAUSE: Record<string, string> = {
   unclosed_quote: 'A quotation mark (") is opened but never closed. Close or remove it.',
   xml_entities: 'This XML file defines its own entities, which a parts list never needs.',
   submodel_cycle: 'A submodel contains itself, so its parts can’t be counted.',
-  too_complex: 'This file unpacks to far more than a list should. Save it as CSV and try that.',
+  too_complex:
+    'This file holds far more than a list needs. Copy the list into a new file and try that.',
   too_many_copies: 'This file lists more copies than an account can hold. Check its quantities.',
   file_too_large: `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it and import each part.`,
 };

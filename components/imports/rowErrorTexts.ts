@@ -76,6 +76,13 @@ export const ROW_ERROR_TEXTS: Record<ImportRowErrorCode, RowErrorText> = {
   },
 };
 
-export function getRowErrorTitle({ number, name, rawText }: ImportRowError): string {
-  return `${number} ${name}`.trim() || rawText;
+/** For these codes, `suggestions` holds candidates; for the others, the item that matched. */
+export function hasUncertainItem({ code }: ImportRowError): boolean {
+  return code === 'unknown_item' || code === 'missing_number' || code === 'ambiguous_item';
+}
+
+export function getRowErrorTitle(rowError: ImportRowError): string {
+  const { number, name, rawText, suggestions } = rowError;
+  const matchedName = hasUncertainItem(rowError) ? undefined : suggestions[0]?.name;
+  return `${number} ${name || (matchedName ?? '')}`.trim() || rawText;
 }

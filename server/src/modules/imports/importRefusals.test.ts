@@ -3,7 +3,13 @@ import { expect, it } from 'vitest';
 
 import { buildArchive, readFixture, uploadImportFile } from '../../testing/importFiles';
 import { startTestServer } from '../../testing/testServer';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MAX_INFLATED_WORKBOOK_BYTES } from './limits';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_INFLATED_WORKBOOK_BYTES,
+  MAX_LINE_COUNT,
+  MAX_ROW_LENGTH,
+} from './limits';
 
 const RATE_LIMIT_PER_MINUTE = 20;
 const PLACEMENT = '0 0 0 1 0 0 0 1 0 0 0 1';
@@ -23,6 +29,11 @@ it.each([
   ['a table without a number column', 'Fruit,Qty\nApple,2', { cause: 'unknown_format' }],
   ['a web page', '<html><body>Sign in</body></html>', { cause: 'unknown_format' }],
   ['a Studio model', buildArchive({ 'model.ldr': '0' }), { cause: 'studio_model' }],
+  [
+    'an oversized row',
+    `Number,Notes\n1,${'a'.repeat(MAX_ROW_LENGTH)}`,
+    { cause: 'too_complex', lineNumber: '2' },
+  ],
   ['a truncated archive', buildArchive({ a: 'b' }).slice(0, 40), { cause: 'damaged_file' }],
   ['truncated XML', readFixture('brickstore.bsx').subarray(0, 200), { cause: 'damaged_file' }],
   [
@@ -71,6 +82,12 @@ it('refuses a file above the row limit', async () => {
   const refusal = await uploadFile(`Number\n${'10312\n'.repeat(MAX_IMPORT_ROWS + 1)}`);
 
   expect(refusal).toMatchObject({ status: 413, code: 'too_many_rows' });
+});
+
+it('refuses a file of too many empty lines', async () => {
+  const refusal = await uploadFile(`Number\n10312${'\n'.repeat(MAX_LINE_COUNT)}`);
+
+  expect(refusal).toMatchObject({ code: 'too_many_rows' });
 });
 
 it('refuses more copies than an account can hold', async () => {

@@ -1,10 +1,13 @@
 import { createLineCounter } from '../../../files/createLineCounter';
 import type { TableRow } from '../../../files/table';
+import { MAX_IMPORT_ROWS } from '../limits';
 import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
 import { LAYOUTS } from './layouts';
 import type { SourceTable } from './sourceTable';
 
 const MAX_NUMBER_LENGTH = 30;
+// A longer entry of numbers exceeds the row limit wherever it is cut.
+const MAX_ENTRY_LENGTH = 2 * MAX_NUMBER_LENGTH * MAX_IMPORT_ROWS;
 const ITEM_NUMBER = /^#?(?:[a-z]*-?\d{3,}[\w.-]*|[\w.]+-\d+)$/i;
 const LEADING_QUANTITY = /^(\d{1,4}) ?[x×] ?(?=[#\d]|[a-z]+-?\d)/i;
 const TRAILING_QUANTITY = / \(?[x×] ?(\d{1,4})\)?$/i;
@@ -19,7 +22,7 @@ export function readNumberListSource(text: string): SourceTable | null {
   const rows: TableRow[] = [];
   for (const match of text.matchAll(/[^\n,;\t]+/g)) {
     const lineNumber = getLineNumber(match.index);
-    for (const cells of splitEntry(match[0])) {
+    for (const cells of splitEntry(match[0].slice(0, MAX_ENTRY_LENGTH))) {
       rows.push({ lineNumber, cells });
       assertRowCountWithinLimit(rows.length);
     }

@@ -1,7 +1,10 @@
+import { sumBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 
+import { createLineCounter } from '../../../files/createLineCounter';
 import { decodeText } from '../../../files/decodeText';
 import { ImportFileError } from '../ImportFileError';
+import { MAX_LINE_COUNT, MAX_ROW_LENGTH } from '../limits';
 import type { QuestionLog } from '../questionLog';
 import { listArchiveEntries } from './inspectArchive';
 import { readCsvSource } from './readCsvSource';
@@ -32,6 +35,14 @@ export async function readSourceTable(
   if (table.rows.length === 0) {
     throw new ImportFileError('empty_file', 'file lists no items; expected at least one');
   }
+  const oversizedRow = table.rows.find(
+    ({ cells }) =>
+      cells.length > MAX_ROW_LENGTH || sumBy(cells, (cell) => cell.length) > MAX_ROW_LENGTH,
+  );
+  if (oversizedRow) {
+    const message = `row length exceeds MAX_ROW_LENGTH (${MAX_ROW_LENGTH})`;
+    throw new ImportFileError('too_complex', message, oversizedRow.lineNumber);
+  }
   return table;
 }
 
@@ -41,6 +52,12 @@ async function readTextSource(text: string, bytes: Uint8Array): Promise<SourceTa
   if (fileType?.mime.startsWith('image/') && text.slice(0, 100).includes('\0')) {
     const message = `file is ${fileType.mime}; ${EXPECTED_FORMATS}`;
     throw new ImportFileError('image_file', message);
+  }
+  if (createLineCounter(text)(text.length) > MAX_LINE_COUNT) {
+    throw new ImportFileError(
+      'too_many_rows',
+      `line count exceeds MAX_LINE_COUNT (${MAX_LINE_COUNT})`,
+    );
   }
   if (text.trimStart().startsWith('<')) {
     return readXmlSource(normalizeLineEnds(text));

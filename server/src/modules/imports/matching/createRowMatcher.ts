@@ -9,7 +9,7 @@ import { createColorMatcher } from './createColorMatcher';
 import { listItemTypes, matchItems, type MatchContext } from './matchItems';
 import { suggestItems } from './suggestItems';
 
-// Each search takes about a millisecond, and nobody reviews more rows than this one by one.
+// Bounds the search time and the response size. Old exports have about 1,000 unknown rows.
 const MAX_SUGGESTED_ROW_COUNT = 2_000;
 
 type MatchResult = ImportRow | ImportRowError;
@@ -20,11 +20,14 @@ export async function createRowMatcher(context: MatchContext, target: ImportTarg
   let suggestedRowCount = 0;
 
   function listSuggestions(reference: ItemReference, items: ItemSummary[]): ItemSummary[] {
-    if (items.length > 0 || suggestedRowCount >= MAX_SUGGESTED_ROW_COUNT) {
+    if (items.length === 1) {
       return items;
     }
     suggestedRowCount += 1;
-    return suggestItems(context.snapshot, reference);
+    if (suggestedRowCount > MAX_SUGGESTED_ROW_COUNT) {
+      return [];
+    }
+    return items.length > 0 ? items : suggestItems(context.snapshot, reference);
   }
 
   function matchRow(row: SourceRow, items: ItemSummary[], colorId: number | null): MatchResult {
