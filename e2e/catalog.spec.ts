@@ -85,3 +85,14 @@ test('a set that was never opened is found and added offline', async ({
     .poll(async () => (await account.http.get('/copies')).data.records)
     .toMatchObject([{ item: { number: '6285-1' } }]);
 });
+
+test('a link opens the app on a search that can then be edited', async ({ page }) => {
+  await page.goto('/?q=galaxy&type=set');
+  await page.getByRole('searchbox').press('End');
+
+  await page.getByRole('searchbox').pressSequentially(' explorer');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('galaxy explorer');
+  await expect(page.getByRole('radio', { name: 'Sets' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Galaxy Explorer' }).first()).toBeVisible();
+});

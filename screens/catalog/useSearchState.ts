@@ -1,26 +1,44 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { MAX_QUERY_LENGTH } from '@/components/catalog/CatalogSearchField';
 import { ITEM_TYPE_OPTIONS } from '@/components/catalog/ItemTypeControl';
+import type { CatalogFilters } from '@/types/catalog';
 import { DEFAULT_CATALOG_FILTERS } from '@/utils/catalogFilters';
 
-/** The typed query and the filters. The route parameters `q` and `type` start a new search. */
+interface SearchState {
+  query: string;
+  filters: CatalogFilters;
+}
+
+function parseRouteSearch(q: string | undefined, type: string | undefined): SearchState | null {
+  if (q === undefined && type === undefined) {
+    return null;
+  }
+  const typeOption = ITEM_TYPE_OPTIONS.find(({ value }) => value === type);
+  return {
+    query: String(q ?? '').slice(0, MAX_QUERY_LENGTH),
+    filters: { ...DEFAULT_CATALOG_FILTERS, type: typeOption?.value ?? null },
+  };
+}
+
+/** The route parameters `q` and `type` decide the search until the user changes it. */
 export function useSearchState() {
   const { q, type } = useLocalSearchParams<{ q?: string; type?: string }>();
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(DEFAULT_CATALOG_FILTERS);
+  const routeSearch = useMemo(() => parseRouteSearch(q, type), [q, type]);
+  const [editedSearch, setEditedSearch] = useState({ query: '', filters: DEFAULT_CATALOG_FILTERS });
+  const search = routeSearch ?? editedSearch;
 
-  useEffect(() => {
-    if (q === undefined && type === undefined) {
-      return;
+  function updateSearch(changes: Partial<SearchState>) {
+    setEditedSearch({ ...search, ...changes });
+    if (routeSearch) {
+      router.setParams({ q: undefined, type: undefined });
     }
-    const typeOption = ITEM_TYPE_OPTIONS.find(({ value }) => value === type);
-    setQuery((q ?? '').slice(0, MAX_QUERY_LENGTH));
-    setFilters({ ...DEFAULT_CATALOG_FILTERS, type: typeOption?.value ?? null });
-    // Clearing them lets the same link start the search again after the user has edited it.
-    router.setParams({ q: undefined, type: undefined });
-  }, [q, type]);
+  }
 
-  return { query, setQuery, filters, setFilters };
+  return {
+    ...search,
+    setQuery: (query: string) => updateSearch({ query }),
+    setFilters: (filters: CatalogFilters) => updateSearch({ filters }),
+  };
 }
