@@ -31,7 +31,6 @@ test('markup and emoji are found and shown as typed', async ({ page, api }) => {
 test('a guest steps through picture instructions', async ({ page }) => {
   await openFromGallery(page, 'Harbour Tugboat');
   await page.getByRole('button', { name: 'View instructions' }).click();
-  await page.getByText('Pictures', { exact: true }).click();
 
   await page.getByRole('button', { name: 'Next page' }).click();
 
@@ -44,7 +43,7 @@ test('a guest exports the parts list', async ({ page }) => {
   await page.getByRole('button', { name: 'Export parts list' }).click();
   const download = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'BrickLink' }).click();
+  await page.getByRole('button', { name: 'Export', exact: true }).click();
 
   expect((await download).suggestedFilename()).toMatch(/bakery.*\.xml$/i);
 });
@@ -104,6 +103,18 @@ test('a report reaches the operator', async ({ page, api, account }) => {
 
   await expect(page.getByText("We'll review this MOC")).toBeVisible();
   expect(await api.runCommand('abuse-reports', 'list')).toContain(details);
+});
+
+test("a guest's report continues after sign-in", async ({ page, api }) => {
+  const { email, password } = await api.signUp();
+  await openFromGallery(page, 'Corner Bakery');
+  await chooseMenuAction(page, 'Report this MOC');
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Report this MOC' })).toBeVisible();
 });
 
 test('blocking hides a builder from the gallery', async ({ page, api, account: _account }) => {

@@ -11,13 +11,13 @@ export async function publishMoc(
   fields: { title: string; description?: string },
 ) {
   const id = randomUUID();
-  await builder.http.postForm('/media', {
-    id: randomUUID(),
-    ownerType: 'moc',
-    ownerId: id,
-    mediaRole: 'photo',
-    file: await readFile(PHOTO_PATH),
-  });
+  const form = new FormData();
+  form.set('id', randomUUID());
+  form.set('ownerType', 'moc');
+  form.set('ownerId', id);
+  form.set('mediaRole', 'photo');
+  form.set('file', new File([await readFile(PHOTO_PATH)], 'photo.jpg'));
+  await builder.http.post('/media', form);
 
   function writeMoc(changes: object) {
     const record = { id, updatedAt: new Date().toISOString(), ...changes };

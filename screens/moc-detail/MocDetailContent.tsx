@@ -18,11 +18,12 @@ interface MocDetailContentProps {
   moc: MocDetail;
   isCached: boolean;
   onRetry: () => void;
+  onOpenMenu: () => void;
 }
 
 const MAX_PAGER_HEIGHT_FRACTION = 0.5;
 
-export function MocDetailContent({ moc, isCached, onRetry }: MocDetailContentProps) {
+export function MocDetailContent({ moc, isCached, onRetry, onOpenMenu }: MocDetailContentProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -35,7 +36,7 @@ export function MocDetailContent({ moc, isCached, onRetry }: MocDetailContentPro
 
   return (
     <ScreenLayout isScrollable={false} footer={hasFooter && <InstructionsFooter moc={moc} />}>
-      <MocDetailHeader moc={moc} isOverPhoto={isPagerVisible} />
+      <MocDetailHeader moc={moc} isOverPhoto={isPagerVisible} onOpenMenu={onOpenMenu} />
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>

@@ -10,15 +10,14 @@ import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import type { MocDetail } from '@/redux/api/generated/studshelfApi';
 
-import { ModerationMenu } from './ModerationMenu';
-
 interface MocDetailHeaderProps {
   moc: MocDetail;
   isOverPhoto: boolean;
+  onOpenMenu: () => void;
 }
 
 /** Floats over the photo, and turns solid once the photo has scrolled away. */
-export function MocDetailHeader({ moc, isOverPhoto }: MocDetailHeaderProps) {
+export function MocDetailHeader({ moc, isOverPhoto, onOpenMenu }: MocDetailHeaderProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { shareSheet, crashReporter } = useServices();
@@ -45,7 +44,7 @@ export function MocDetailHeader({ moc, isOverPhoto }: MocDetailHeaderProps) {
           onPress={() => router.push(`/my-mocs/${id}`)}
         />
       ) : (
-        <ModerationMenu moc={moc} />
+        <IconButton variant="header" icon="ellipsis-horizontal" label="More" onPress={onOpenMenu} />
       )}
     </>
   );

@@ -7,6 +7,8 @@ import { belongsToOwners, type FileOwners } from './ownerFiles';
 import { deletedMediaFiles, mediaDeletionQueue, mediaFiles } from './tables';
 
 const BATCH_SIZE = 50;
+/** Keeps a request short while a very large account is being deleted. */
+const MAX_FILE_COUNT_PER_REQUEST = 2000;
 
 /** Deletes the rows of the files that match `condition`, and queues their objects. */
 export async function queueFilesForDeletion(
@@ -55,15 +57,19 @@ async function deleteNextBatch({ database, mediaStorage, clock }: Dependencies):
 }
 
 /**
- * Removes every due object from storage. It never rejects: the caller's transaction is already
- * committed, and the scheduled job retries whatever stays in the queue.
+ * Removes due objects from storage. It never rejects: the caller's transaction is already
+ * committed, and the scheduled job removes whatever stays in the queue.
  */
-export async function deleteQueuedFiles(dependencies: Dependencies): Promise<void> {
+export async function deleteQueuedFiles(
+  dependencies: Dependencies,
+  maxFileCount = MAX_FILE_COUNT_PER_REQUEST,
+): Promise<void> {
   try {
-    let deletedCount;
-    do {
-      deletedCount = await deleteNextBatch(dependencies);
-    } while (deletedCount === BATCH_SIZE);
+    for (let fileCount = 0; fileCount < maxFileCount; fileCount += BATCH_SIZE) {
+      if ((await deleteNextBatch(dependencies)) < BATCH_SIZE) {
+        return;
+      }
+    }
   } catch (error) {
     dependencies.logger.error({ err: error }, 'deleting queued media objects failed');
   }

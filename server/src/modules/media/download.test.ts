@@ -30,6 +30,15 @@ describe('GET /media/:key', () => {
     expect(response.bytes).toEqual(TEST_PDF);
   });
 
+  it('answers HEAD with the size of the file', async () => {
+    const user = await server.signUp();
+    const { path } = await uploadTestFile(user, { mediaRole: 'instruction', bytes: TEST_PDF });
+
+    const response = await user.request('HEAD', path);
+
+    expect(response.headers.get('content-length')).toBe(String(TEST_PDF.length));
+  });
+
   it('forbids shared caches to store a public file', async () => {
     const { photo } = await createMocWithPhoto(await server.signUp());
 

@@ -12,7 +12,7 @@ export function createMediaJobs(dependencies: Dependencies): ScheduledJob[] {
       name: 'delete-queued-media',
       cronPattern: '* * * * *',
       runsAtStartup: true,
-      run: () => deleteQueuedFiles(dependencies),
+      run: () => deleteQueuedFiles(dependencies, Infinity),
     },
     {
       name: ORPHAN_JOB_NAME,

@@ -100,7 +100,12 @@ export function createMediaRoutes(dependencies: Dependencies): Router {
       if (!storedObject) {
         throw new ApiError('not_found', `file ${key} has no object of size ${size}`);
       }
-      return context.body(storedObject.body, 200, {
+      const isHeadRequest = context.req.method === 'HEAD';
+      if (isHeadRequest) {
+        // Hono drops the body of a HEAD response without closing it.
+        await storedObject.body.cancel();
+      }
+      return context.body(isHeadRequest ? '' : storedObject.body, 200, {
         ...headers,
         'Content-Type': CONTENT_TYPES[file.kind],
         'Content-Length': String(storedObject.sizeBytes),

@@ -12,6 +12,8 @@ export interface S3Settings {
 }
 
 const REQUEST_TIMEOUT_MS = 60_000;
+// A download is streamed, so it lasts as long as the client's connection needs.
+const DOWNLOAD_TIMEOUT_MS = 600_000;
 const RETRY_COUNT = 2;
 
 async function throwResponseError(method: string, response: Response): Promise<never> {
@@ -27,10 +29,10 @@ export function createS3Storage(settings: S3Settings): MediaStorage {
   const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
   const bucketUrl = `${endpoint.replace(/\/$/, '')}/${bucket}`;
 
-  const sendRequest = (objectKey: string, request: RequestInit) =>
+  const sendRequest = (objectKey: string, request: RequestInit, timeoutMs = REQUEST_TIMEOUT_MS) =>
     client.fetch(`${bucketUrl}/${objectKey}`, {
       ...request,
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      signal: AbortSignal.timeout(timeoutMs),
     });
 
   return {
@@ -44,7 +46,8 @@ export function createS3Storage(settings: S3Settings): MediaStorage {
 
     async getObject(objectKey) {
       // A compressed response would report the compressed size in Content-Length.
-      const response = await sendRequest(objectKey, { headers: { 'Accept-Encoding': 'identity' } });
+      const headers = { 'Accept-Encoding': 'identity' };
+      const response = await sendRequest(objectKey, { headers }, DOWNLOAD_TIMEOUT_MS);
       if (response.status === 404) {
         await response.body?.cancel();
         return null;

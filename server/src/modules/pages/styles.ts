@@ -30,7 +30,7 @@ li + li { margin-top: 6px; }
 strong { color: var(--text); }
 a { color: var(--link); font-weight: 700; }
 img { display: block; width: 100%; height: auto; border-radius: 20px; background: var(--border); }
-.description { white-space: pre-wrap; }
+.description { margin-bottom: 16px; white-space: pre-wrap; }
 .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px; }
 .photos img { aspect-ratio: 1; object-fit: cover; border-radius: 16px; }
 .button {

@@ -1,32 +1,35 @@
-import { IconButton } from '@/components/primitives/IconButton';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { useBuilderBlocking } from '@/hooks/useBuilderBlocking';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import type { MocDetail } from '@/redux/api/generated/studshelfApi';
 
 import { ReportSheet } from './ReportSheet';
 
-export function ModerationMenu({ moc }: { moc: MocDetail }) {
+export type ModerationSheet = 'menu' | 'report' | 'block';
+
+interface ModerationSheetsProps {
+  moc: MocDetail;
+  openSheet: ModerationSheet | null;
+  onOpenSheetChange: (sheet: ModerationSheet | null) => void;
+}
+
+export function ModerationSheets({ moc, openSheet, onOpenSheetChange }: ModerationSheetsProps) {
   const { id, title, builder } = moc;
   const requireSignIn = useRequireSignIn();
-  const menu = useDisclosure();
-  const report = useDisclosure();
-  const blockConfirmation = useDisclosure();
   const { blockBuilder, isSaving } = useBuilderBlocking();
+  const closeSheet = () => onOpenSheetChange(null);
 
   async function confirmBlock() {
     await blockBuilder(builder);
-    blockConfirmation.close();
+    closeSheet();
   }
 
   return (
     <>
-      <IconButton variant="header" icon="ellipsis-horizontal" label="More" onPress={menu.open} />
       <ActionSheet
-        isOpen={menu.isOpen}
-        onClose={menu.close}
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
         title={title}
         subtitle={`by ${builder.displayName}`}
         actions={[
@@ -34,21 +37,21 @@ export function ModerationMenu({ moc }: { moc: MocDetail }) {
             label: 'Report this MOC',
             description: 'Tell us if it breaks the community rules',
             icon: 'flag-outline',
-            onPress: () => requireSignIn(report.open),
+            onPress: () => requireSignIn(() => onOpenSheetChange('report')),
           },
           {
             label: `Block ${builder.displayName}`,
             description: 'Hide all their MOCs from you',
             icon: 'ban-outline',
             isDestructive: true,
-            onPress: () => requireSignIn(blockConfirmation.open),
+            onPress: () => requireSignIn(() => onOpenSheetChange('block')),
           },
         ]}
       />
-      <ReportSheet mocId={id} isOpen={report.isOpen} onClose={report.close} />
+      <ReportSheet mocId={id} isOpen={openSheet === 'report'} onClose={closeSheet} />
       <ConfirmationSheet
-        isOpen={blockConfirmation.isOpen}
-        onClose={blockConfirmation.close}
+        isOpen={openSheet === 'block'}
+        onClose={closeSheet}
         onConfirm={confirmBlock}
         title={`Block ${builder.displayName}?`}
         message="You won't see their MOCs, and they won't be told. You can unblock them from Account."
