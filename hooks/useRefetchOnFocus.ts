@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectLastSyncedAt } from '@/redux/selectors/syncStatus';
@@ -11,10 +11,9 @@ import { selectLastSyncedAt } from '@/redux/selectors/syncStatus';
 export function useRefetchOnFocus(refetch: () => unknown): void {
   const isFocused = useIsFocused();
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
-  const refetchLatest = useEffectEvent(refetch);
   useEffect(() => {
     if (isFocused) {
-      refetchLatest();
+      refetch();
     }
-  }, [isFocused, lastSyncedAt]);
+  }, [isFocused, lastSyncedAt, refetch]);
 }

@@ -1,1 +1,1 @@
-export { BlockedBuildersScreen as default } from '@/screens/blocked-builders/BlockedBuildersScreen';
+export { BlockedBuildersScreen as default } from '@/screens/blockedBuilders/BlockedBuildersScreen';

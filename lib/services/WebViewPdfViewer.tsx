@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { readAsStringAsync } from 'expo-file-system/legacy';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
@@ -25,10 +25,9 @@ export function WebViewPdfViewer({ fileUri, onPageChange, onError }: PdfViewerPr
   const webViewRef = useRef<WebView>(null);
   const [html, setHtml] = useState<string | null>(null);
 
-  const handleReadError = useEffectEvent(onError);
   useEffect(() => {
-    readViewerHtml().then(setHtml, () => handleReadError());
-  }, []);
+    readViewerHtml().then(setHtml, onError);
+  }, [onError]);
 
   async function sendPdf() {
     const base64 = await fileStorage.readFileAsBase64(fileUri);

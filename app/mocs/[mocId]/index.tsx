@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { MocDetailScreen } from '@/screens/moc-detail/MocDetailScreen';
+import { MocDetailScreen } from '@/screens/mocDetail/MocDetailScreen';
 
 export default function MocDetailRoute() {
   const { mocId } = useLocalSearchParams<{ mocId: string }>();

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { MocPartsScreen } from '@/screens/moc-detail/MocPartsScreen';
+import { MocPartsScreen } from '@/screens/mocDetail/MocPartsScreen';
 
 export default function MocPartsRoute() {
   const { mocId } = useLocalSearchParams<{ mocId: string }>();
