@@ -1,6 +1,7 @@
 import { buildItem } from '@/dev/testing/buildItem';
 import type { TestServices } from '@/dev/testing/createTestServices';
 import type { ImportPreview, ImportRow, ImportRowError } from '@/types/imports';
+import type { DocumentPicker } from '@/types/services';
 
 export function buildImportRow(overrides: Partial<ImportRow> = {}): ImportRow {
   return {
@@ -46,5 +47,5 @@ export function buildImportPreview(overrides: Partial<ImportPreview> = {}): Impo
 export function preparePickedDocument(services: TestServices, sizeBytes = 5): void {
   const uri = services.writeFile('file:///picked/list.csv', '10497');
   const document = { uri, name: 'list.csv', mimeType: 'text/csv', sizeBytes };
-  services.documentPicker.pickDocuments.mockResolvedValue([document]);
+  jest.mocked<DocumentPicker>(services.documentPicker).pickDocuments.mockResolvedValue([document]);
 }
