@@ -13,7 +13,7 @@ import type { Bounds } from '@/utils/valueRanges';
 
 import { REPORT_STYLES } from './reportStyles';
 
-export interface InventoryReport {
+interface InventoryReport {
   ownerName: string;
   createdAtMs: number;
   /** Unsold, in the order of the report. */

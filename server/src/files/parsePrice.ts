@@ -2,7 +2,7 @@ import { parseDecimal } from './parseDecimal';
 import type { DecimalSeparator } from './parseDecimal';
 import type { ParseResult } from './parseResult';
 
-export interface ParsedPrice {
+interface ParsedPrice {
   amount: string;
   /** The ISO 4217 codes that the text can mean: none for "12", one for "€12", several for "$12". */
   currencies: readonly string[];

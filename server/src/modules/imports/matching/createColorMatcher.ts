@@ -5,7 +5,7 @@ import type { MatchContext } from './matchItems';
 
 const LDRAW_INHERITED_COLOR = '16';
 
-export type ColorMatcher = (reference: ItemReference) => number | null;
+type ColorMatcher = (reference: ItemReference) => number | null;
 
 /** Returns a function from a row's color number or name to the catalog's color id, or null. */
 export async function createColorMatcher({
