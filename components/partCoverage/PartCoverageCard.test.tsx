@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@/dev/testing/renderApp';
+import { synchronize } from '@/redux/sync/synchronize';
 
 import { PartCoverageCard } from './PartCoverageCard';
 
@@ -10,6 +11,8 @@ function renderCard(prepareServer) {
   return renderScreen(<PartCoverageCard setId="set" />, {
     isSignedIn: true,
     prepare: ({ server }) => prepareServer(server),
+    // A sync that ends after the render would make the card load a second time.
+    prepareStore: (store) => store.dispatch(synchronize()),
   });
 }
 

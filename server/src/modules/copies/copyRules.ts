@@ -30,7 +30,7 @@ export const COPY_DEFAULTS: Omit<CopyFields, 'itemId'> = {
 };
 
 /** A sealed copy is complete, and has no wear grade and no sticker state. */
-export function applySealedRule<Fields extends Pick<CopyFields, 'sealed'>>(copy: Fields): Fields {
+function applySealedRule<Fields extends Pick<CopyFields, 'sealed'>>(copy: Fields): Fields {
   if (!copy.sealed) {
     return copy;
   }

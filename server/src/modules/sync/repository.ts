@@ -11,7 +11,7 @@ import { syncEpochs, syncRecords, type RecordType, type SyncRecord } from './tab
 
 const EPOCH_ROW_ID = 1;
 
-export interface RecordScope {
+interface RecordScope {
   userId: string;
   recordType: RecordType;
 }
