@@ -64,9 +64,11 @@ export function useFileDraft({ ownerType, ownerId, mediaRole }: FileDraftOptions
       chosenOrder,
     );
     const orderedIds = listIds(sortedFiles);
+    // Two devices can together add more files than the server accepts in the order.
+    const limitedIds = orderedIds.slice(0, MAX_FILE_COUNTS[mediaRole]);
     return {
       files: sortedFiles,
-      changes: { mediaRole, addedFiles, removedIds, orderedIds },
+      changes: { mediaRole, addedFiles, removedIds, orderedIds: limitedIds },
       isDirty: !isEqual(orderedIds, savedIds),
     };
   }, [savedFiles, pickedFiles, removedIds, chosenOrder, mediaRole]);
@@ -89,7 +91,7 @@ export function useFileDraft({ ownerType, ownerId, mediaRole }: FileDraftOptions
   }
 
   function moveFile(storageKey: string, toIndex: number) {
-    const otherIds = changes.orderedIds.filter((id) => id !== storageKey);
+    const otherIds = listIds(files).filter((id) => id !== storageKey);
     setChosenOrder([...otherIds.slice(0, toIndex), storageKey, ...otherIds.slice(toIndex)]);
   }
 

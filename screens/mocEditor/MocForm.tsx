@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/forms/TextField';
@@ -16,14 +15,13 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { selectSyncStatus } from '@/redux/selectors/syncStatus';
-import type { Moc, MocPart } from '@/types/records';
+import type { Moc } from '@/types/records';
 import { getTextFieldProps } from '@/utils/formValidation';
 
 import { InstructionStrip } from './InstructionStrip';
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './mocFormValues';
 import { PartsField } from './parts/PartsField';
 import { PartsOverlays } from './parts/PartsOverlays';
-import { usePartsEditor } from './parts/usePartsEditor';
 import { useMocForm } from './useMocForm';
 import { VisibilityCard } from './VisibilityCard';
 
@@ -48,19 +46,11 @@ function ViewMocButton({ mocId }: { mocId: string }) {
 }
 
 export function MocForm({ initialMoc, moc }: MocFormProps) {
-  const { form, photoDraft, instructionDraft, discardSheetProps, submit, deleteMoc } = useMocForm(
-    initialMoc,
-    moc,
-  );
-  const { values, setValues } = form;
+  const { form, partsEditor, photoDraft, instructionDraft, discardSheetProps, submit, deleteMoc } =
+    useMocForm(initialMoc, moc);
+  const { values } = form;
   const requireSignIn = useRequireSignIn();
   const deleteSheet = useDisclosure();
-  const updateParts = useCallback(
-    (update: (parts: MocPart[]) => MocPart[]) =>
-      void setValues((current) => ({ ...current, parts: update(current.parts) }), false),
-    [setValues],
-  );
-  const partsEditor = usePartsEditor(values.parts, updateParts);
 
   const header = (
     <ScreenHeader

@@ -5,7 +5,9 @@ import { FIELD_LIMITS } from '@/redux/api/generated/fieldLimits';
 import type { Moc, MocDraft } from '@/types/records';
 import { formatNumber } from '@/utils/numbers';
 
-export type MocFormValues = Pick<Moc, 'title' | 'description' | 'visibility' | 'parts'>;
+export type MocFormValues = Pick<Moc, 'title' | 'description' | 'visibility'>;
+
+type MocContent = MocFormValues & Pick<Moc, 'parts'>;
 
 export const MAX_TITLE_LENGTH = FIELD_LIMITS.MocInput.title.maxLength;
 export const MAX_DESCRIPTION_LENGTH = FIELD_LIMITS.MocInput.description.maxLength;
@@ -23,7 +25,7 @@ export const mocFormSchema = z.object({
   description: z.string().max(MAX_DESCRIPTION_LENGTH, describeLimit(MAX_DESCRIPTION_LENGTH)),
 });
 
-export function toFormValues(moc: Moc | undefined): MocFormValues {
+export function getMocContent(moc: Moc | undefined): MocContent {
   const { title = '', description = '', visibility = 'private', parts = [] } = moc ?? {};
   return { title, description, visibility, parts };
 }
@@ -34,10 +36,10 @@ export function toFormValues(moc: Moc | undefined): MocFormValues {
  */
 export function toMocDraft(
   moc: Moc | undefined,
-  values: MocFormValues,
-  initialValues: MocFormValues,
+  content: MocContent,
+  initialContent: MocContent,
 ): MocDraft {
-  const changedValues = pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
-  const draft = { ...(moc ?? initialValues), ...changedValues };
+  const changedValues = pickBy(content, (value, name) => !isEqual(value, initialContent[name]));
+  const draft = { ...(moc ?? initialContent), ...changedValues };
   return { ...draft, title: draft.title.trim() };
 }

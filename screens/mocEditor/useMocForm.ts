@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { SAVE_FAILED_TOAST } from '@/components/copies/saveFailedToast';
 import { useToast } from '@/components/feedback/ToastProvider';
@@ -15,7 +16,8 @@ import { synchronize } from '@/redux/sync/synchronize';
 import type { Moc } from '@/types/records';
 import { createFormValidator } from '@/utils/formValidation';
 
-import { mocFormSchema, toFormValues, toMocDraft, type MocFormValues } from './mocFormValues';
+import { getMocContent, mocFormSchema, toMocDraft, type MocFormValues } from './mocFormValues';
+import { usePartsEditor } from './parts/usePartsEditor';
 
 const validateMocForm = createFormValidator<MocFormValues>(mocFormSchema);
 
@@ -25,12 +27,17 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
   const store = useAppStore();
   const showToast = useToast();
   const goBack = useGoBack();
-  const [initialValues] = useState(() => toFormValues(initialMoc));
+  const initialContent = useMemo(() => getMocContent(initialMoc), [initialMoc]);
+  // Formik deep-clones its initial values on every render, so the parts are kept outside it.
+  const { parts: initialParts, ...initialValues } = initialContent;
+  const [parts, setParts] = useState(initialParts);
+  const arePartsDirty = useMemo(() => !isEqual(parts, initialParts), [parts, initialParts]);
+  const partsEditor = usePartsEditor(parts, setParts);
   const form = useFormik({ initialValues, validate: validateMocForm, onSubmit: save });
   const owner = { ownerType: 'moc', ownerId: moc?.id } as const;
   const photoDraft = useFileDraft({ ...owner, mediaRole: 'photo' });
   const instructionDraft = useFileDraft({ ...owner, mediaRole: 'instruction' });
-  const isDirty = form.dirty || photoDraft.isDirty || instructionDraft.isDirty;
+  const isDirty = form.dirty || arePartsDirty || photoDraft.isDirty || instructionDraft.isDirty;
   const { allowLeaving, discardSheetProps } = useUnsavedChangesGuard(isDirty);
 
   function leave() {
@@ -69,7 +76,7 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
     }
     try {
       const fileChanges = [photoDraft.changes, instructionDraft.changes];
-      const draft = toMocDraft(moc, values, initialValues);
+      const draft = toMocDraft(moc, { ...values, parts }, initialContent);
       const savedMoc = await dispatch(saveMoc(draft, { fileChanges }));
       showToast({ message: 'MOC saved' });
       leave();
@@ -100,5 +107,5 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
     }
   }
 
-  return { form, photoDraft, instructionDraft, discardSheetProps, submit, deleteMoc };
+  return { form, partsEditor, photoDraft, instructionDraft, discardSheetProps, submit, deleteMoc };
 }

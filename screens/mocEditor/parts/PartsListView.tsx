@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -17,6 +17,7 @@ import { ActionSheet } from '@/components/sheets/ActionSheet';
 import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useHardwareBackPress } from '@/hooks/useHardwareBackPress';
+import type { MocPart } from '@/types/records';
 import { joinDetails } from '@/utils/joinDetails';
 import { countPieces, getMocPartKey } from '@/utils/mocParts';
 import { formatCount } from '@/utils/numbers';
@@ -31,7 +32,7 @@ interface PartsListViewProps {
 }
 
 export function PartsListView({ editor, listName }: PartsListViewProps) {
-  const { parts, listView } = editor;
+  const { parts, listView, editPart, replacePart } = editor;
   const { findColor } = useColors();
   const contentStyle = usePageContentStyle({ hasFooter: true });
   const menuSheet = useDisclosure();
@@ -48,6 +49,22 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
           matchesQuery(toSearchKey(item.name, item.number, findColor(colorId)?.name)),
         );
   }, [parts, deferredQuery, findColor]);
+
+  // A new `renderItem` makes FlashList render every visible row again.
+  const lastIndex = visibleParts.length - 1;
+  const renderRow = useCallback<ListRenderItem<MocPart>>(
+    ({ item: part, index }) => (
+      <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
+        <EditablePartRow
+          part={part}
+          color={findColor(part.colorId)}
+          onEdit={editPart}
+          onReplace={replacePart}
+        />
+      </CardSegment>
+    ),
+    [lastIndex, findColor, editPart, replacePart],
+  );
 
   const header = (
     <ScreenHeader
@@ -89,16 +106,7 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
         <FlashList
           data={visibleParts}
           keyExtractor={getMocPartKey}
-          renderItem={({ item: part, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === visibleParts.length - 1}>
-              <EditablePartRow
-                part={part}
-                color={findColor(part.colorId)}
-                onEdit={editor.editPart}
-                onReplace={editor.replacePart}
-              />
-            </CardSegment>
-          )}
+          renderItem={renderRow}
           ListEmptyComponent={
             <EmptyState
               isCompact
