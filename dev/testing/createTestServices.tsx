@@ -5,9 +5,18 @@ import { Text, TextInput } from 'react-native';
 import { createMemoryFiles } from '@/dev/testing/memoryFiles';
 import { createMemoryKeyValueStorage } from '@/dev/testing/memoryKeyValueStorage';
 import { systemClock } from '@/lib/services/systemClock';
-import type { DatePickerProps, PhotoPickerResult, Services, TokenStorage } from '@/types/services';
+import type {
+  DatePickerProps,
+  PhotoPickerResult,
+  PickedFile,
+  ShareSheet,
+  Services,
+  TokenStorage,
+} from '@/types/services';
 
 export type TestServices = ReturnType<typeof createTestServices>;
+
+const DEFAULT_PHOTO_DETAILS = { mimeType: 'image/jpeg', sizeBytes: 1024, width: 800, height: 600 };
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -58,14 +67,19 @@ export function createTestServices(apiBaseUrl: string) {
     fileStorage,
     fileUploader,
     photoPicker: { takePhoto: createPickerMock(), pickPhotos: createPickerMock() },
-    photoResizer: { resizePhoto: jest.fn(async (photo) => photo) },
-    documentPicker: { pickDocuments: jest.fn(async () => []) },
+    photoResizer: {
+      resizePhoto: jest.fn(async (photo) => ({ ...DEFAULT_PHOTO_DETAILS, ...photo })),
+    },
+    documentPicker: { pickDocuments: jest.fn(async (): Promise<PickedFile[]> => []) },
     imageCache: { prefetchImages: createAsyncMock(), clearImages: createAsyncMock() },
     clock: { ...systemClock },
     uuidGenerator: { generateUuid: () => randomUUID() },
     networkMonitor: createManualNetworkMonitor(),
     settingsLauncher: { openAppSettings: createAsyncMock() },
-    shareSheet: { shareFile: createAsyncMock(), shareLink: createAsyncMock() },
+    shareSheet: {
+      shareFile: jest.fn<Promise<void>, Parameters<ShareSheet['shareFile']>>(async () => {}),
+      shareLink: createAsyncMock(),
+    },
     printer: { printToPdf: (html, fileName) => fileStorage.writeTemporaryFile(fileName, html) },
     keepAwake: { activateKeepAwake: createAsyncMock(), deactivateKeepAwake: createAsyncMock() },
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn(), reportSyncFailure: jest.fn() },
