@@ -13,6 +13,8 @@ interface ItemHeadingProps {
   /** Follows the item's number. */
   detail: string;
   imageSize?: number;
+  /** Colors a part's fallback artwork. */
+  rgb?: string;
   amountText?: string | null;
   /** Shown under `amountText`. */
   children?: ReactNode;
@@ -23,12 +25,13 @@ export function ItemHeading({
   item,
   detail,
   imageSize = 60,
+  rgb,
   amountText,
   children,
 }: ItemHeadingProps) {
   return (
     <Row gap="lg" style={styles.heading}>
-      <ItemImage item={item} size={imageSize} />
+      <ItemImage item={item} size={imageSize} rgb={rgb} />
       <Column gap="xxs" flex={1}>
         <AppText variant="title3" numberOfLines={2}>
           {item.name}

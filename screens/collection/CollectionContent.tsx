@@ -69,8 +69,8 @@ export function CollectionContent() {
   const header = (
     <>
       <CollectionHeader
-        summary={isEmpty ? null : summary}
-        emptySubtitle={EMPTY_SUBTITLES[segment]}
+        summary={matchCount === 0 ? null : summary}
+        emptySubtitle={isEmpty ? EMPTY_SUBTITLES[segment] : 'No matches'}
         isCollapsed={isSearchFocused || filter.query !== ''}
         isFiltered={matchCount < records.length}
         isValuationLoading={isLoading}

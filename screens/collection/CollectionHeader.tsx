@@ -18,7 +18,7 @@ import { CollectionMenuButton } from './CollectionMenuButton';
 import type { SegmentSummary } from './segmentSummary';
 
 interface CollectionHeaderProps {
-  /** Null for an empty segment. */
+  /** Null when the list is empty. */
   summary: SegmentSummary | null;
   emptySubtitle: string;
   /** Reduces the summary to one line, which leaves room for results above the keyboard. */

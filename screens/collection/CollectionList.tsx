@@ -49,6 +49,7 @@ export function CollectionList({
           return (
             <OwnedItemRow
               item={row.item}
+              rgb={findColor(row.copies[0]?.colorId ?? null)?.rgb}
               copyCount={row.copies.length}
               valuedCopyCount={row.valuedCopyCount}
               valueText={row.value && formatMoneyRange(row.value.low, row.value.high, currency)}

@@ -12,6 +12,7 @@ import { formatCount, formatNumber } from '@/utils/numbers';
 
 interface OwnedItemRowProps {
   item: ItemSummary;
+  rgb: string | undefined;
   copyCount: number;
   valuedCopyCount: number;
   valueText: string | null;
@@ -22,6 +23,7 @@ interface OwnedItemRowProps {
 /** The top of an item's card. The rows of its copies follow. */
 export const OwnedItemRow = memo(function OwnedItemRow({
   item,
+  rgb,
   copyCount,
   valuedCopyCount,
   valueText,
@@ -36,6 +38,7 @@ export const OwnedItemRow = memo(function OwnedItemRow({
       >
         <ItemHeading
           item={item}
+          rgb={rgb}
           detail={formatCount(copyCount, 'copy', 'copies')}
           amountText={valueText}
         >
