@@ -14,7 +14,9 @@ function createLiveRecordsSelector<T extends RecordType>(recordType: T) {
   return createSelector(
     [(state: RootState): Record<string, RecordEntry<T>> => state.records[recordType]],
     (entries) =>
-      Object.values(entries).flatMap((entry) => getLiveRecord<RecordsByType[T]>(entry) ?? []),
+      Object.values(entries)
+        .map(getLiveRecord<RecordsByType[T]>)
+        .filter((record) => record !== undefined),
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameElements } },
   );
 }

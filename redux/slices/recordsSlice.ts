@@ -7,7 +7,10 @@ import type { RecordEntries } from '@/types/sync';
 const initialState: RecordEntries = { copy: {}, moc: {}, wishlistEntry: {} };
 
 function mergeEntries<E>(entries: Record<string, E>, changedEntries: Record<string, E> = {}) {
-  return Object.keys(changedEntries).length > 0 ? { ...entries, ...changedEntries } : entries;
+  // Immer visits every entry of an object that is not frozen yet.
+  return Object.keys(changedEntries).length > 0
+    ? Object.freeze({ ...entries, ...changedEntries })
+    : entries;
 }
 
 export const recordsSlice = createSlice({

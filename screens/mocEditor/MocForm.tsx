@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/forms/TextField';
@@ -32,7 +32,6 @@ interface MocFormProps {
 
 /** The MOC's page shows the server's version, so the button waits for pending changes. */
 function ViewMocButton({ mocId }: { mocId: string }) {
-  const router = useRouter();
   const isSynced = useAppSelector((state) => selectSyncStatus(state, 'moc', mocId) === 'synced');
   return (
     <IconButton
@@ -97,6 +96,15 @@ export function MocForm({ initialMoc, moc }: MocFormProps) {
           <PhotoStrip draft={photoDraft} />
           <PartsField editor={partsEditor} />
           <InstructionStrip draft={instructionDraft} />
+          {moc && instructionDraft.files.length > 0 && !instructionDraft.isDirty && (
+            <Button
+              label="View instructions"
+              icon="book-outline"
+              variant="secondary"
+              size="small"
+              onPress={() => router.push(`/mocs/${moc.id}/instructions`)}
+            />
+          )}
           <VisibilityCard
             moc={moc}
             visibility={values.visibility}

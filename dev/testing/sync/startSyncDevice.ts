@@ -15,18 +15,12 @@ import { startFaultyTransport } from './startFaultyTransport';
 
 export type SyncDevice = Awaited<ReturnType<typeof startSyncDevice>>;
 
-/** A clock that can be set wrong, and whose timers fire only when the test runs them. */
+/** A clock that can be set wrong. Its timers never fire, so only the test starts a retry. */
 function createManualClock() {
-  const timers = new Set<{ callback: () => void; delayMs: number }>();
   const clock = {
     errorMs: 0,
-    timers,
     getCurrentTime: () => Date.now() + clock.errorMs,
-    setTimer(callback: () => void, delayMs: number) {
-      const timer = { callback, delayMs };
-      timers.add(timer);
-      return () => void timers.delete(timer);
-    },
+    setTimer: () => () => {},
   };
   return clock;
 }
