@@ -5,8 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { getListeningPort } from '@/dev/processes/ports';
 import { registerCleanup } from '@/dev/testing/cleanups';
 
-export type Fault = 'drop_request' | 'drop_response' | 'delay_response' | { status: number };
-export type FaultyTransport = Awaited<ReturnType<typeof startFaultyTransport>>;
+type Fault = 'drop_request' | 'drop_response' | 'delay_response' | { status: number };
 
 /** Starts a proxy in front of `serverUrl`. A route is a method and a path: `PUT /copies`. */
 export async function startFaultyTransport(serverUrl: string) {

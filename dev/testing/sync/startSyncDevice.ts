@@ -13,8 +13,6 @@ import type { FileChanges, FileOwnerType } from '@/types/sync';
 
 import { startFaultyTransport } from './startFaultyTransport';
 
-export type SyncDevice = Awaited<ReturnType<typeof startSyncDevice>>;
-
 /** A clock that can be set wrong. Its timers never fire, so only the test starts a retry. */
 function createManualClock() {
   const clock = {
