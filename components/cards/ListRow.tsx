@@ -39,27 +39,29 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.titles}>
-        <AppText
-          weight="semibold"
-          color={tone === 'danger' ? 'dangerText' : 'textPrimary'}
-          numberOfLines={3}
-        >
-          {title}
-        </AppText>
-        {typeof subtitle === 'string' ? (
-          <AppText variant="caption" color="textMuted">
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={subtitle ? styles.titleWithSubtitle : styles.title}>
+          <AppText
+            weight="semibold"
+            color={tone === 'danger' ? 'dangerText' : 'textPrimary'}
+            numberOfLines={3}
+          >
+            {title}
           </AppText>
-        ) : (
-          subtitle
+          {typeof subtitle === 'string' ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : (
+            subtitle
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText variant="bodySmall" color="textMuted" numberOfLines={1}>
+            {value}
+          </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="bodySmall" color="textMuted" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
     </>
   );
@@ -97,6 +99,14 @@ const styles = StyleSheet.create({
     minHeight: 54,
     paddingVertical: SPACING.md,
   },
-  titles: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside a lone title wraps under it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  titleWithSubtitle: { flex: 1, gap: 1 },
 });

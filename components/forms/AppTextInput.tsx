@@ -1,7 +1,7 @@
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, useTheme } from '@/components/theme';
+import { MaxFontScaleContext, useTheme } from '@/components/theme';
 
 import { useInputStyles } from './useInputStyles';
 
@@ -13,10 +13,11 @@ export interface AppTextInputProps extends TextInputProps {
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   const styles = useInputStyles();
   const { colors, colorScheme } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <TextInput
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       cursorColor={colors.chartUsed}

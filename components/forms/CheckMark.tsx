@@ -29,7 +29,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
   },
   primary: { borderColor: colors.primary, backgroundColor: colors.primary },
   success: { borderColor: colors.successSolid, backgroundColor: colors.successSolid },

@@ -18,8 +18,9 @@ interface SearchFieldProps extends AppTextInputProps {
 export function SearchField({ flex, ...inputProps }: SearchFieldProps) {
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const isEmpty = inputProps.value === '';
   return (
-    <View style={[inputStyles.frame, styles.frame, { flex }]}>
+    <View style={[inputStyles.frame, isEmpty && inputStyles.withoutButton, styles.frame, { flex }]}>
       <Icon name="search-outline" color="textMuted" />
       <AppTextInput
         role="searchbox"
@@ -29,7 +30,7 @@ export function SearchField({ flex, ...inputProps }: SearchFieldProps) {
         returnKeyType="search"
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {!isEmpty && (
         <IconButton
           icon="close-circle"
           iconColor="textMuted"

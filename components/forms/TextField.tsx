@@ -35,7 +35,14 @@ export function TextField({
     : undefined;
   return (
     <Field label={label} detail={characterCount} hint={hint} error={error} flex={flex}>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          !trailing && styles.withoutButton,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} color="textMuted" />}
         <AppTextInput
           aria-label={label}

@@ -14,6 +14,7 @@ export const useInputStyles = createStyleHook((colors) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
+  withoutButton: { paddingRight: SPACING.lg },
   // A shadow thickens the border without moving the content.
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.dangerText, boxShadow: `0 0 0 1px ${colors.dangerText}` },
@@ -34,7 +35,6 @@ export const useInputStyles = createStyleHook((colors) => ({
     minHeight: 88,
     maxHeight: 220,
     paddingVertical: SPACING.lg,
-    paddingRight: SPACING.section,
     lineHeight: TYPOGRAPHY.bodyLarge.lineHeight,
     textAlignVertical: 'top',
   },

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { SPACING } from '@/components/theme';
+import { SIZE, SPACING } from '@/components/theme';
 
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenLayout } from './ScreenLayout';
@@ -15,9 +15,6 @@ interface FormLayoutProps {
   children: ReactNode;
 }
 
-// Leaves room under the focused input for its error message.
-const FOCUSED_FIELD_MARGIN = 48;
-
 /** Keeps the focused field and the footer above the keyboard. */
 export function FormLayout({ header, footer, children }: FormLayoutProps) {
   const [footerHeight, setFooterHeight] = useState(0);
@@ -27,7 +24,7 @@ export function FormLayout({ header, footer, children }: FormLayoutProps) {
   return (
     <ScreenLayout header={header} isScrollable={false}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        bottomOffset={footerHeight + SIZE.focusedFieldMargin}
         contentContainerStyle={[styles.content, pageContentStyle]}
         keyboardShouldPersistTaps="handled"
       >

@@ -4,7 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/primitives/AppText';
 import { IconButton } from '@/components/primitives/IconButton';
-import { createStyleHook, RADIUS, SIZE, SPACING } from '@/components/theme';
+import {
+  createStyleHook,
+  MaxFontScaleContext,
+  RADIUS,
+  REDUCED_MAX_FONT_SCALE,
+  SIZE,
+  SPACING,
+} from '@/components/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 
 interface ScreenHeaderProps {
@@ -22,9 +29,6 @@ interface ScreenHeaderProps {
   isTransparent?: boolean;
 }
 
-// The header does not scroll, so at full scale it would cover most of a small screen.
-const MAX_HEADER_FONT_SCALE = 1.4;
-
 export function ScreenHeader({
   variant = 'stack',
   title,
@@ -39,50 +43,46 @@ export function ScreenHeader({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   return (
-    <View
-      style={[
-        styles.header,
-        !isTransparent && styles.filled,
-        isRounded && styles.rounded,
-        { paddingTop: insets.top + SPACING.xs },
-      ]}
-    >
-      <View style={styles.bar}>
-        {variant !== 'tab' && (
-          <IconButton
-            variant="header"
-            icon={variant === 'modal' ? 'close' : 'chevron-back'}
-            label={variant === 'modal' ? 'Close' : 'Back'}
-            onPress={onBack ?? goBack}
-          />
-        )}
-        <View style={styles.titles}>
-          {title !== undefined && (
-            <AppText
-              role="heading"
-              variant={variant === 'tab' ? 'title1' : 'title2'}
-              color="onHeader"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {title}
-            </AppText>
+    <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
+      <View
+        style={[
+          styles.header,
+          !isTransparent && styles.filled,
+          isRounded && styles.rounded,
+          { paddingTop: insets.top + SPACING.xs },
+        ]}
+      >
+        <View style={styles.bar}>
+          {variant !== 'tab' && (
+            <IconButton
+              variant="header"
+              icon={variant === 'modal' ? 'close' : 'chevron-back'}
+              label={variant === 'modal' ? 'Close' : 'Back'}
+              onPress={onBack ?? goBack}
+            />
           )}
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              color="onHeaderMuted"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
-          )}
+          <View style={styles.titles}>
+            {title !== undefined && (
+              <AppText
+                role="heading"
+                variant={variant === 'tab' ? 'title1' : 'title2'}
+                color="onHeader"
+                numberOfLines={1}
+              >
+                {title}
+              </AppText>
+            )}
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="onHeaderMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.trailing}>{trailing}</View>
         </View>
-        <View style={styles.trailing}>{trailing}</View>
+        {children}
       </View>
-      {children}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

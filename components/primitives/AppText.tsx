@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import {
   FONT_FAMILIES,
-  MAX_FONT_SCALE,
+  MaxFontScaleContext,
+  REDUCED_MAX_FONT_SCALE,
   TYPOGRAPHY,
   useTheme,
   type ColorName,
@@ -17,6 +19,8 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+const LARGE_VARIANTS: TextVariant[] = ['display', 'heroTitle', 'title1'];
+
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
@@ -26,9 +30,12 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? REDUCED_MAX_FONT_SCALE : maxFontScale
+      }
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

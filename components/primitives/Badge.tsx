@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZE.badge,
     paddingHorizontal: 9,
-    borderRadius: RADIUS.pill,
+    // Not RADIUS.pill, whose curve would cut into a label that wraps.
+    borderRadius: RADIUS.card,
     borderWidth: 1,
   },
   large: { minHeight: 28, paddingHorizontal: SPACING.lg },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
@@ -10,6 +10,7 @@ import { IconTile } from '@/components/primitives/IconTile';
 import { SPACING } from '@/components/theme';
 
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 
 interface ConfirmationSheetProps {
   isOpen: boolean;
@@ -44,8 +45,8 @@ export function ConfirmationSheet({
   }
   return (
     <SheetModal label={title} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <Column align="center">
+      <SheetScrollView>
+        <Column align="center" style={styles.prompt}>
           <IconTile icon={icon} tone={isDestructive ? 'danger' : 'selected'} size={60} isRound />
           <AppText role="heading" variant="title2" align="center">
             {title}
@@ -55,7 +56,7 @@ export function ConfirmationSheet({
           </AppText>
         </Column>
         {children}
-      </ScrollView>
+      </SheetScrollView>
       <Row align="stretch" style={styles.buttons}>
         <Button label={cancelLabel} variant="secondary" flex={1} onPress={onClose} />
         <Button
@@ -71,6 +72,6 @@ export function ConfirmationSheet({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.sheet, paddingTop: SPACING.sm },
-  buttons: { paddingHorizontal: SPACING.sheet, paddingTop: SPACING.sheet },
+  prompt: { paddingTop: SPACING.sm },
+  buttons: { paddingHorizontal: SPACING.sheet, paddingTop: SPACING.xl },
 });

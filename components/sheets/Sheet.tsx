@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
 import type { IconName } from '@/components/primitives/Icon';
 import { IconButton } from '@/components/primitives/IconButton';
 import { IconTile } from '@/components/primitives/IconTile';
-import { SIZE, SPACING } from '@/components/theme';
+import { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE, SIZE, SPACING } from '@/components/theme';
 
+import { SheetDragArea } from './SheetDragArea';
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -20,6 +22,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False makes the sheet full height, for a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Opens scrolled to the end of the content. */
+  startsAtEnd?: boolean;
   children: ReactNode;
 }
 
@@ -32,6 +36,7 @@ export function Sheet({
   icon,
   footer,
   isScrollable = true,
+  startsAtEnd,
   children,
 }: SheetProps) {
   if (!isOpen) {
@@ -39,24 +44,26 @@ export function Sheet({
   }
   return (
     <SheetModal label={title} isFullHeight={!isScrollable} onClose={onClose}>
-      <Row gap="lg" style={styles.header}>
-        {icon && <IconTile icon={icon} size={SIZE.touchTarget} />}
-        <View style={styles.fill}>
-          <AppText role="heading" variant="title2" numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText variant="caption" color="textMuted" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
-        </View>
-        <IconButton icon="close" label="Close" variant="muted" isRound onPress={onClose} />
-      </Row>
+      <SheetDragArea>
+        <Row collapsable={false} gap="lg" style={styles.header}>
+          {icon && <IconTile icon={icon} size={SIZE.touchTarget} />}
+          <View style={styles.fill}>
+            <MaxFontScaleContext value={REDUCED_MAX_FONT_SCALE}>
+              <AppText role="heading" variant="title2" numberOfLines={2}>
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              )}
+            </MaxFontScaleContext>
+          </View>
+          <IconButton icon="close" label="Close" variant="muted" isRound onPress={onClose} />
+        </Row>
+      </SheetDragArea>
       {isScrollable ? (
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <SheetScrollView startsAtEnd={startsAtEnd}>{children}</SheetScrollView>
       ) : (
         <View style={[styles.content, styles.fill]}>{children}</View>
       )}
@@ -69,5 +76,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.sheet, paddingBottom: SPACING.lg },
   fill: { flex: 1 },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.sheet },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.sheet, paddingTop: SPACING.xl },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.sheet, paddingTop: SPACING.lg },
 });

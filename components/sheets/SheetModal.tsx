@@ -74,7 +74,7 @@ export function SheetModal({ label, isFullHeight = false, onClose, children }: S
       // An accessible container would hide its content from VoiceOver.
       accessible={false}
       stackBehavior="push"
-      // Only the handle drags, so that any scroll view or list works as content.
+      // SheetDragArea drags instead, so that any scroll view or list works as content.
       enableContentPanningGesture={false}
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}

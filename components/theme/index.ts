@@ -1,12 +1,7 @@
 export type { ColorName } from './colors';
 export { createStyleHook } from './createStyleHook';
+export { MaxFontScaleContext, REDUCED_MAX_FONT_SCALE, useIsLargeText } from './fontScale';
 export { RADIUS, SIZE, SPACING } from './metrics';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { TONES, type Tone, type ToneColorNames } from './tones';
-export {
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  TYPOGRAPHY,
-  type FontWeight,
-  type TextVariant,
-} from './typography';
+export { FONT_FAMILIES, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';

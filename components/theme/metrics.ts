@@ -37,4 +37,6 @@ export const SIZE = {
   badge: 24,
   toast: 46,
   progress: 6,
+  /** Room under a focused input for its error message. */
+  focusedFieldMargin: 48,
 } as const;

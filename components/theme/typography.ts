@@ -9,8 +9,6 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-export const MAX_FONT_SCALE = 2;
-
 const { medium, bold, extrabold } = FONT_FAMILIES;
 
 export const TYPOGRAPHY = {

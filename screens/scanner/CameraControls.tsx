@@ -1,14 +1,16 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/layout/Row';
 import { IconButton } from '@/components/primitives/IconButton';
-import { createStyleHook, RADIUS } from '@/components/theme';
+import { createStyleHook, RADIUS, SPACING } from '@/components/theme';
 
 interface CameraControlsProps {
   isTorchOn: boolean;
   onTorchChange: (isTorchOn: boolean) => void;
   zoomIndex: number;
   onZoomChange: (zoomIndex: number) => void;
+  /** Overlays the parent, with the torch at its left edge and the zoom at its right. */
+  isAtSides: boolean;
 }
 
 /** Fractions of the device's zoom range. Ranges differ by device, so no factor is shown. */
@@ -21,10 +23,11 @@ export function CameraControls({
   onTorchChange,
   zoomIndex,
   onZoomChange,
+  isAtSides,
 }: CameraControlsProps) {
   const styles = useStyles();
   return (
-    <Row gap="lg" justify="center">
+    <Row gap="lg" justify="center" style={isAtSides ? styles.atSides : styles.underWindow}>
       <IconButton
         icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
         label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
@@ -32,7 +35,7 @@ export function CameraControls({
         isRound
         onPress={() => onTorchChange(!isTorchOn)}
       />
-      <Row gap="sm" style={styles.zoom}>
+      <Row gap="sm" style={[styles.zoom, isAtSides && styles.verticalZoom]}>
         <IconButton
           icon="remove"
           label="Zoom out"
@@ -46,7 +49,7 @@ export function CameraControls({
             style={[
               styles.step,
               index <= zoomIndex && styles.activeStep,
-              { height: 8 + 4 * index },
+              isAtSides ? { width: 8 + 4 * index } : { height: 8 + 4 * index },
             ]}
           />
         ))}
@@ -63,12 +66,19 @@ export function CameraControls({
 }
 
 const useStyles = createStyleHook((colors) => ({
+  underWindow: { paddingTop: SPACING.section },
+  atSides: {
+    ...StyleSheet.absoluteFillObject,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.page,
+  },
   zoom: {
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.headerControlBorder,
     backgroundColor: colors.scrim,
   },
-  step: { width: 5, borderRadius: RADIUS.pill, backgroundColor: colors.headerControl },
+  verticalZoom: { flexDirection: 'column-reverse', gap: SPACING.xs },
+  step: { width: 5, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.headerControl },
   activeStep: { backgroundColor: colors.accent },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
 import { AppText } from '@/components/primitives/AppText';
@@ -19,54 +19,59 @@ interface CameraNoticeProps {
   children?: ReactNode;
 }
 
-const ILLUSTRATION_SIZE = 184;
+const MAX_ILLUSTRATION_SIZE = 184;
+const ILLUSTRATION_HEIGHT_SHARE = 0.22;
 
 /** Takes the place of the camera preview when the camera cannot be used. */
 export function CameraNotice({ title, message, badgeIcon, children }: CameraNoticeProps) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const size = Math.min(height * ILLUSTRATION_HEIGHT_SHARE, MAX_ILLUSTRATION_SIZE);
   return (
     <View style={styles.screen}>
       <ScannerHeader />
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.explanation}>
-          <View aria-hidden style={styles.illustration}>
-            <WindowBrackets size={ILLUSTRATION_SIZE} color="headerControl" />
-            <View style={styles.cameraTile}>
-              <Icon name="camera-outline" size={46} color="accent" />
-              <View style={styles.badge}>
-                <IconTile icon={badgeIcon} tone="accent" isRound />
-              </View>
+      <ScrollView contentContainerStyle={styles.explanation}>
+        <View aria-hidden style={[styles.illustration, { width: size, height: size }]}>
+          <WindowBrackets size={size} color="headerControl" />
+          <View style={styles.cameraTile}>
+            <Icon name="camera-outline" size={size / 4} color="accent" />
+            <View style={styles.badge}>
+              <IconTile icon={badgeIcon} tone="accent" isRound />
             </View>
           </View>
-          <AppText role="heading" variant="title1" color="onHeader" align="center">
-            {title}
-          </AppText>
-          <AppText variant="bodyLarge" color="onHeaderMuted" align="center">
-            {message}
-          </AppText>
         </View>
-        <Column gap="section">
-          {children}
-          <SearchManuallyButton variant="header" />
-        </Column>
+        <AppText role="heading" variant="title1" color="onHeader" align="center">
+          {title}
+        </AppText>
+        <AppText variant="bodyLarge" color="onHeaderMuted" align="center">
+          {message}
+        </AppText>
       </ScrollView>
+      <Column gap="section" style={styles.actions}>
+        {children}
+        <SearchManuallyButton variant="header" />
+      </Column>
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.cameraBackground },
-  content: { flexGrow: 1, gap: SPACING.xxl, padding: SPACING.sheet },
-  explanation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg },
+  actions: { padding: SPACING.sheet, paddingTop: SPACING.md },
+  explanation: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.sheet,
+  },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: ILLUSTRATION_SIZE,
-    height: ILLUSTRATION_SIZE,
-    marginBottom: SPACING.xl,
+    marginBottom: SPACING.sm,
   },
   cameraTile: {
-    padding: SPACING.xxl,
+    padding: SPACING.sheet,
     borderRadius: RADIUS.hero,
     backgroundColor: colors.header,
   },

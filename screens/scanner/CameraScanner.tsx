@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 
 import { createStyleHook, SPACING } from '@/components/theme';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -15,16 +13,11 @@ import { ScanResultPanel } from './ScanResultPanel';
 import { ScanTray } from './ScanTray';
 import { ScanWindow } from './ScanWindow';
 import { useScanHandler } from './useScanHandler';
-
-const MIN_WINDOW_SIZE = 110;
-const MAX_WINDOW_SIZE = 236;
-// The header, controls, tray, card and tab bar. Reserving it keeps the window still during scans.
-const RESERVED_HEIGHT = 510;
+import { useScannerLayout } from './useScannerLayout';
 
 export function CameraScanner({ onCameraError }: { onCameraError: () => void }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { windowSize, areControlsAtSides } = useScannerLayout();
   const isFocused = useIsFocused();
   const handleScan = useScanHandler();
   const boxesSheet = useDisclosure();
@@ -37,31 +30,29 @@ export function CameraScanner({ onCameraError }: { onCameraError: () => void }) 
       <View style={styles.header}>
         <ScannerHeader subtitle="Point at the square code on the box" />
       </View>
-      <ScanWindow
-        size={clamp(safeHeight - RESERVED_HEIGHT, MIN_WINDOW_SIZE, MAX_WINDOW_SIZE)}
-        isScanning={isScanning}
-      >
-        {/* Unmounting is the only way to release the camera on Android. */}
-        {isFocused && (
-          <CameraPreview
-            zoom={ZOOM_STEPS[zoomIndex]}
-            enableTorch={isTorchOn}
-            onBarcodeScanned={isScanning ? handleScan : undefined}
-            onMountError={onCameraError}
-          />
-        )}
-      </ScanWindow>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <View>
+        <ScanWindow size={windowSize} isScanning={isScanning}>
+          {/* Unmounting is the only way to release the camera on Android. */}
+          {isFocused && (
+            <CameraPreview
+              zoom={ZOOM_STEPS[zoomIndex]}
+              enableTorch={isTorchOn}
+              onBarcodeScanned={isScanning ? handleScan : undefined}
+              onMountError={onCameraError}
+            />
+          )}
+        </ScanWindow>
         <CameraControls
           isTorchOn={isTorchOn}
           onTorchChange={setIsTorchOn}
           zoomIndex={zoomIndex}
           onZoomChange={setZoomIndex}
+          isAtSides={areControlsAtSides}
         />
-        <View style={styles.results}>
-          <ScanTray onPress={boxesSheet.open} />
-          <ScanResultPanel />
-        </View>
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScanTray onPress={boxesSheet.open} />
+        <ScanResultPanel />
       </ScrollView>
       {boxesSheet.isOpen && <ScannedBoxesSheet onClose={boxesSheet.close} />}
     </View>
@@ -74,9 +65,9 @@ const useStyles = createStyleHook((colors) => ({
   header: { zIndex: 1 },
   content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
     padding: SPACING.section,
+    paddingTop: SPACING.xs,
   },
-  results: { gap: SPACING.sm },
 }));

@@ -65,6 +65,7 @@ export function ScanWindow({ size, isScanning, children }: ScanWindowProps) {
   const isMotionReduced = useReducedMotion();
   const marginX = (width - size) / 2;
   const height = size + 2 * marginY;
+  const transparentBackground = `${colors.cameraBackground}00`;
   return (
     <View style={[styles.window, { width: size, height: size }]}>
       <View style={[styles.preview, { left: -marginX, top: -marginY, width, height }]}>
@@ -72,9 +73,14 @@ export function ScanWindow({ size, isScanning, children }: ScanWindowProps) {
         <Svg width={width} height={height} style={styles.mask}>
           <Path d={getMaskPath(size, marginX, marginY)} fill={colors.scrim} fillRule="evenodd" />
         </Svg>
+        {/* The top fade keeps the header's text legible over a white box. */}
         <LinearGradient
-          colors={[`${colors.cameraBackground}00`, colors.cameraBackground]}
-          style={[styles.fade, { height: marginY }]}
+          colors={[colors.cameraBackground, transparentBackground]}
+          style={[styles.fade, { top: 0, height: marginY }]}
+        />
+        <LinearGradient
+          colors={[transparentBackground, colors.cameraBackground]}
+          style={[styles.fade, { bottom: 0, height: marginY }]}
         />
       </View>
       <WindowBrackets size={size} color="accent" />
@@ -86,7 +92,7 @@ export function ScanWindow({ size, isScanning, children }: ScanWindowProps) {
 const useStyles = createStyleHook((colors) => ({
   window: { alignSelf: 'center', pointerEvents: 'none' },
   preview: { position: 'absolute' },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  fade: { position: 'absolute', left: 0, right: 0 },
   mask: { position: 'absolute' },
   sweep: { marginTop: SWEEP_MARGIN, marginHorizontal: SPACING.lg },
   glow: { height: GLOW_HEIGHT },

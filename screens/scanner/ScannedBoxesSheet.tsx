@@ -2,12 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { ListGap } from '@/components/layout/ListGap';
 import { Row } from '@/components/layout/Row';
 import { Button } from '@/components/primitives/Button';
 import { TextButton } from '@/components/primitives/TextButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSession } from '@/hooks/useSession';
 import { selectScannedBoxes } from '@/redux/selectors/bagCodes';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatCount } from '@/utils/numbers';
@@ -19,6 +22,8 @@ import { useScannedBoxActions } from './useScannedBoxActions';
 export function ScannedBoxesSheet({ onClose }: { onClose: () => void }) {
   const boxes = useAppSelector(selectScannedBoxes);
   const { addSealedCopies, clearBoxes } = useScannedBoxActions();
+  const { isSignedIn } = useSession();
+  const isOnline = useIsOnline();
   const neededTexts = boxes.filter((box) => box.isNeeded).map((box) => box.text);
   const [chosenTexts, setChosenTexts] = useState(neededTexts);
   const chosenBoxes = boxes.filter((box) => chosenTexts.includes(box.text));
@@ -40,7 +45,6 @@ export function ScannedBoxesSheet({ onClose }: { onClose: () => void }) {
       isOpen
       onClose={onClose}
       isScrollable={false}
-      icon="cube-outline"
       title="Scanned boxes"
       subtitle={joinDetails([
         `${boxes.length} scanned`,
@@ -48,15 +52,18 @@ export function ScannedBoxesSheet({ onClose }: { onClose: () => void }) {
         duplicateCount > 0 && formatCount(duplicateCount, 'duplicate'),
       ])}
       footer={
-        <Button
-          label={
-            chosenBoxes.length === 0
-              ? 'Choose boxes to add'
-              : `Add ${formatCount(chosenBoxes.length, 'sealed copy', 'sealed copies')}`
-          }
-          isDisabled={chosenBoxes.length === 0}
-          onPress={addChosenBoxes}
-        />
+        <>
+          {!isSignedIn && !isOnline && <OfflineBanner message="Connect and sign in to add these" />}
+          <Button
+            label={
+              chosenBoxes.length === 0
+                ? 'Choose boxes to add'
+                : `Add ${formatCount(chosenBoxes.length, 'sealed copy', 'sealed copies')}`
+            }
+            isDisabled={chosenBoxes.length === 0}
+            onPress={addChosenBoxes}
+          />
+        </>
       }
     >
       <Row justify="space-between" isWrapping>

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SeriesProgressBar } from '@/components/feedback/SeriesProgressBar';
@@ -9,7 +9,7 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
-import { SPACING } from '@/components/theme';
+import { SPACING, useIsLargeText } from '@/components/theme';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useBagCodeTable } from '@/hooks/useBagCodeTable';
 import { selectSeriesProgress } from '@/redux/selectors/bagCodes';
@@ -18,9 +18,6 @@ import type { SeriesProgress } from '@/types/scanner';
 import { BagCodeTableState } from './BagCodeTableState';
 import { ChecklistTile } from './ChecklistTile';
 import { describeSeries } from './describeSeries';
-
-// From this text scale on, a name no longer fits a third of the width.
-const TWO_COLUMN_FONT_SCALE = 1.3;
 
 function ChecklistHeader({ progress }: { progress: SeriesProgress }) {
   const { series, checklist, collectedCount } = progress;
@@ -58,7 +55,7 @@ export function SeriesChecklistScreen() {
   const { seriesNumber } = useLocalSearchParams<{ seriesNumber: string }>();
   const { entries } = useBagCodeTable();
   const progress = useAppSelector((state) => selectSeriesProgress(state, seriesNumber));
-  const columnCount = useWindowDimensions().fontScale < TWO_COLUMN_FONT_SCALE ? 3 : 2;
+  const columnCount = useIsLargeText() ? 2 : 3;
 
   if (!progress) {
     return (
