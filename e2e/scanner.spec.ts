@@ -21,8 +21,18 @@ test('acceptance 3: an unknown code is shown as not recognised', async ({ page, 
 
   await expect(page.getByText('Code not recognised')).toBeVisible();
   await expect(page.getByText(UNKNOWN_BOX)).toBeVisible();
+});
+
+test('"Search manually" starts a new search', async ({ page, camera }) => {
+  await page.goto('/?q=galaxy&type=part');
+  await page.getByRole('tab', { name: 'Scanner' }).click();
+  await camera.showCode(UNKNOWN_BOX);
+
   await page.getByRole('button', { name: 'Search manually' }).click();
-  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await expect(page.getByRole('searchbox')).toBeEmpty();
+  await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
 test.describe('with camera permission denied', () => {

@@ -11,7 +11,10 @@ async function dragVertically(page: Page, target: Locator, distance: number) {
   const cdpSession = await page.context().newCDPSession(page);
   const stepCount = 10;
 
-  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  await cdpSession.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x, y }],
+  });
   for (let step = 1; step <= stepCount; step++) {
     const touchPoints = [{ x, y: y + (distance * step) / stepCount }];
     await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
@@ -38,6 +41,14 @@ test('dragging content that fits closes the sheet and presses nothing', async ({
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Sort by: Best match' })).toBeVisible();
+});
+
+test('the Year chip opens the filters at the years', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Year' }).click();
+
+  await expect(page.getByRole('button', { name: 'This year' })).toBeInViewport();
 });
 
 test('dragging content that overflows scrolls it', async ({ page }) => {

@@ -2,14 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
+import { useBagCodeTable } from '@/hooks/useBagCodeTable';
 import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
 import { useSetIndex } from '@/hooks/useSetIndex';
 import { isTransientError, toApiError } from '@/lib/apiError';
-import {
-  useGetCatalogItemQuery,
-  useListBagCodesQuery,
-  type ItemSummary,
-} from '@/redux/api/generated/studshelfApi';
+import { useGetCatalogItemQuery, type ItemSummary } from '@/redux/api/generated/studshelfApi';
 import { getCachedAt } from '@/redux/api/getCachedAt';
 import { selectKnownItem } from '@/redux/selectors/selectKnownItem';
 
@@ -40,8 +37,7 @@ export function useCatalogItem(itemId: string | undefined) {
     return itemId ? selectKnownItem(store.getState(), itemId) : undefined;
   }, [item, itemId, store]);
 
-  const bagCodes = useListBagCodesQuery(needsFallback ? { currency } : skipToken);
-  const bagCode = bagCodes.currentData?.items.find(
+  const bagCode = useBagCodeTable().entries?.find(
     (entry) => entry.item.id === itemId || entry.boxedSet?.id === itemId,
   );
   const isBagCodeItem = bagCode?.item.id === itemId;

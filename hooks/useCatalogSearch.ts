@@ -10,11 +10,13 @@ import type { CatalogFilters } from '@/types/catalog';
 import { searchSetIndex } from '@/utils/setIndex';
 
 const TYPING_DELAY_MS = 150;
+// With a weak signal a request hangs until its timeout, although the phone reports a connection.
+const SLOW_REQUEST_MS = 2000;
 
 interface SearchResults {
   items: ItemSummary[];
   totalCount: number;
-  /** `cache` and `setIndex` replace a failed request. */
+  /** `cache` replaces a failed request, and `setIndex` a failed or slow one. */
   source: 'server' | 'cache' | 'setIndex';
   cachedAt: number | null;
 }
@@ -41,8 +43,11 @@ export function useCatalogSearch(queryText: string, filters: CatalogFilters) {
   );
   const pages = isTyping ? undefined : request.currentData?.pages;
   const hasFailed = !isTyping && request.isError;
+  const pendingRequestId = request.isFetching && !pages ? request.requestId : undefined;
+  const slowRequestId = useDebouncedValue(pendingRequestId, SLOW_REQUEST_MS);
+  const isSlow = pendingRequestId !== undefined && pendingRequestId === slowRequestId;
   const includesSets = filters.type === null || filters.type === 'set';
-  const setIndex = useSetIndex(hasFailed && !pages && includesSets);
+  const setIndex = useSetIndex((hasFailed || isSlow) && !pages && includesSets);
 
   const results = useMemo((): SearchResults | undefined => {
     const [firstPage] = pages ?? [];
@@ -58,6 +63,8 @@ export function useCatalogSearch(queryText: string, filters: CatalogFilters) {
 
   return {
     results,
+    includesSets,
+    isSlow,
     isError: hasFailed && !setIndex.isLoading,
     retry: () => void request.refetch(),
     paging: request,

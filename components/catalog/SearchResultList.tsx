@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { CatalogItemRow } from '@/components/catalog/CatalogItemRow';
-import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
 import { loadNextPage, PagingFooter } from '@/components/catalog/PagingFooter';
+import { SearchSourceBanner } from '@/components/catalog/SearchSourceBanner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { LoadErrorState } from '@/components/feedback/LoadErrorState';
@@ -24,16 +24,18 @@ interface SearchResultListProps {
   emptyActions?: ReactNode;
   imageSize?: number;
   contentContainerStyle?: ViewStyle;
+  ref?: RefObject<FlashListRef<ItemSummary> | null>;
 }
 
 const NO_ITEMS: ItemSummary[] = [];
+const SETS_ONLY_MESSAGE = 'Only sets can be searched without a connection.';
 
 function SearchPlaceholder({ search, emptyActions, imageSize }: SearchResultListProps) {
   const isOnline = useIsOnline();
-  if (search.results) {
+  if (search.results && !search.isSlow) {
     const message =
       search.results.source === 'setIndex'
-        ? 'Only sets can be searched without a connection.'
+        ? SETS_ONLY_MESSAGE
         : 'Check the spelling, or try fewer words or filters.';
     return (
       <EmptyState isCompact icon="search" title="No items match" message={message}>
@@ -42,7 +44,7 @@ function SearchPlaceholder({ search, emptyActions, imageSize }: SearchResultList
     );
   }
   if (search.isError) {
-    const message = isOnline ? undefined : 'This search needs a connection.';
+    const message = isOnline || search.includesSets ? undefined : SETS_ONLY_MESSAGE;
     return <LoadErrorState isCompact message={message} onRetry={search.retry} />;
   }
   return <ListSkeleton imageSize={imageSize} />;
@@ -50,15 +52,16 @@ function SearchPlaceholder({ search, emptyActions, imageSize }: SearchResultList
 
 export function SearchResultList(props: SearchResultListProps) {
   const { search, onSelect, header, imageSize, contentContainerStyle } = props;
-  const { results, paging, retry } = search;
-  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+  const { results, paging } = search;
+  const ownRef = useRef<FlashListRef<ItemSummary>>(null);
+  const listRef = props.ref ?? ownRef;
   const hasResults = results !== undefined;
 
   useEffect(() => {
     if (!hasResults) {
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
-  }, [hasResults]);
+  }, [hasResults, listRef]);
 
   return (
     <FlashList
@@ -71,15 +74,7 @@ export function SearchResultList(props: SearchResultListProps) {
       ItemSeparatorComponent={ListGap}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
-          {results && (
-            <ConnectionBanner
-              message={
-                results.source === 'setIndex' ? 'Searching sets only' : 'Showing your last results'
-              }
-              hasRequestFailed={results.source !== 'server'}
-              onRetry={retry}
-            />
-          )}
+          <SearchSourceBanner search={search} />
           {header}
         </Column>
       }

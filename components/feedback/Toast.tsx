@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import { AppText } from '@/components/primitives/AppText';
@@ -47,14 +47,16 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
         {message}
       </AppText>
       {action && (
-        <TextButton
-          label={action.label}
-          color="textPrimary"
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
+        <View style={styles.action}>
+          <TextButton
+            label={action.label}
+            color="textPrimary"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        </View>
       )}
     </Animated.View>
   );
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
+  action: { maxWidth: '50%' },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
 });

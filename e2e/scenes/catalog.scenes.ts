@@ -28,7 +28,7 @@ test('results and sheets', async ({ page, demoAccount, captureScene }) => {
 });
 
 test('request states', async ({ page, device, network, captureScene }) => {
-  await network.suspendRequests('/catalog');
+  await network.suspendRequests(/^\/catalog(\/set-index)?$/);
   await page.goto('/');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScene('loading');

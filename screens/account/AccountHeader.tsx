@@ -12,9 +12,6 @@ import type { User } from '@/redux/api/generated/studshelfApi';
 import { selectMocs, selectUnsoldCopies, selectWishlistEntries } from '@/redux/selectors/records';
 import { formatNumber } from '@/utils/numbers';
 
-// The header does not scroll, so at full scale it would cover most of a small screen.
-const MAX_FONT_SCALE = 1.3;
-
 function RecordCounts() {
   const copyCount = useAppSelector((state) => selectUnsoldCopies(state).length);
   const wishlistCount = useAppSelector((state) => selectWishlistEntries(state).length);
@@ -34,20 +31,10 @@ export function AccountHeader({ user }: { user: User | null }) {
         <Row gap="xl">
           <Avatar displayName={user?.displayName ?? null} size={72} isOnHeader />
           <Column gap="xxs" flex={1}>
-            <AppText
-              variant="title1"
-              color="onHeader"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <AppText variant="title1" color="onHeader" numberOfLines={2}>
               {user?.displayName ?? 'Guest'}
             </AppText>
-            <AppText
-              variant="bodySmall"
-              color="onHeaderMuted"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
+            <AppText variant="bodySmall" color="onHeaderMuted" numberOfLines={2}>
               {user?.email ?? 'Sign in to record your collection and publish your MOCs.'}
             </AppText>
           </Column>

@@ -3,12 +3,14 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Button } from '@/components/primitives/Button';
 import { TextButton } from '@/components/primitives/TextButton';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getTextFieldProps } from '@/utils/formValidation';
 
 import { NEW_PASSWORD_HINT } from './accountSchemas';
@@ -28,6 +30,7 @@ export function SignInForm(formState: SignInFormState) {
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const openServerPage = useOpenServerPage();
+  const isOnline = useIsOnline();
   const isSigningUp = mode === 'sign-up';
 
   function openPasswordReset() {
@@ -42,6 +45,7 @@ export function SignInForm(formState: SignInFormState) {
       {rejectionReason === 'account_deleted' && (
         <Banner title="Your account was deleted" message="Its data was removed from this phone." />
       )}
+      {!isOnline && <OfflineBanner message="Signing in needs a connection" />}
       <SegmentedControl
         label="Sign in or sign up"
         variant="outline"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ItemTypeControl } from '@/components/catalog/ItemTypeControl';
@@ -55,7 +56,7 @@ function FilterChip({ name, valueText, onOpen, onClear }: FilterChipProps) {
 
 function ResultSummary({ filters, results }: Omit<CatalogControlsProps, 'onChange'>) {
   const { clock } = useServices();
-  if (!results) {
+  if (!results || results.totalCount === 0) {
     return null;
   }
   const type = results.source === 'setIndex' ? 'set' : filters.type;
@@ -76,7 +77,7 @@ function ResultSummary({ filters, results }: Omit<CatalogControlsProps, 'onChang
 }
 
 export function CatalogControls({ filters, results, onChange }: CatalogControlsProps) {
-  const filterSheet = useDisclosure();
+  const [editedFilter, setEditedFilter] = useState<'theme' | 'year' | null>(null);
   const sortSheet = useDisclosure();
   const isPartSearch = filters.type === 'part';
   const sortLabel = SORT_OPTIONS.find(({ value }) => value === filters.sort)?.label ?? '';
@@ -93,14 +94,14 @@ export function CatalogControls({ filters, results, onChange }: CatalogControlsP
           <FilterChip
             name="Theme"
             valueText={filters.theme}
-            onOpen={filterSheet.open}
+            onOpen={() => setEditedFilter('theme')}
             onClear={() => onChange({ ...filters, theme: null })}
           />
         )}
         <FilterChip
           name="Year"
           valueText={filters.yearRange && formatYearRange(filters.yearRange)}
-          onOpen={filterSheet.open}
+          onOpen={() => setEditedFilter('year')}
           onClear={() => onChange({ ...filters, yearRange: null })}
         />
         <Chip
@@ -113,8 +114,13 @@ export function CatalogControls({ filters, results, onChange }: CatalogControlsP
         <ResultSummary filters={filters} results={results} />
       </Row>
 
-      {filterSheet.isOpen && (
-        <FilterSheet filters={filters} onApply={onChange} onClose={filterSheet.close} />
+      {editedFilter && (
+        <FilterSheet
+          filters={filters}
+          onApply={onChange}
+          startsAtYear={editedFilter === 'year'}
+          onClose={() => setEditedFilter(null)}
+        />
       )}
       <OptionSheet
         title="Sort by"

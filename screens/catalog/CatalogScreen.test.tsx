@@ -123,6 +123,22 @@ it('offers a retry when the server fails', async () => {
   expect(await screen.findByText('Medieval Castle')).toBeOnTheScreen();
 });
 
+it('searches the set index while a request hangs', async () => {
+  const app = await renderCatalog();
+  app.server.setResponse('GET /catalog/set-index', buildSetIndexPage([castle]));
+  await act(() =>
+    app.store.dispatch(
+      catalogApi.endpoints.getSetIndexPages.initiate(undefined, { forceRefetch: true }),
+    ),
+  );
+  app.server.setHandler('GET /catalog', () => new Promise(() => {}));
+
+  await typeQuery('31120');
+
+  expect(await screen.findByText('Slow connection')).toBeOnTheScreen();
+  expect(screen.getByText('Medieval Castle')).toBeOnTheScreen();
+});
+
 describe('offline', () => {
   it('shows the stored results under a banner', async () => {
     const app = await renderCatalog();

@@ -1,3 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+
 import { AccountButton } from '@/components/account/AccountButton';
 import { CatalogSearchField } from '@/components/catalog/CatalogSearchField';
 import { openItemDetail } from '@/components/catalog/openItemDetail';
@@ -8,6 +12,7 @@ import { usePageContentStyle } from '@/components/layout/usePageContentStyle';
 import { Button } from '@/components/primitives/Button';
 import { useCatalogSearch } from '@/hooks/useCatalogSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 import { DEFAULT_CATALOG_FILTERS, hasActiveFilters } from '@/utils/catalogFilters';
 
 import { CatalogControls } from './CatalogControls';
@@ -16,10 +21,12 @@ import { useOfflineCatalogPrefetch } from './useOfflineCatalogPrefetch';
 import { useSearchState } from './useSearchState';
 
 export function CatalogScreen() {
-  const { query, setQuery, filters, setFilters } = useSearchState();
+  const { query, setQuery, filters, setFilters, inputRef } = useSearchState();
   const search = useCatalogSearch(query, filters);
   const isOnline = useIsOnline();
   const contentStyle = usePageContentStyle();
+  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+  useScrollToTop(listRef);
   useOfflineCatalogPrefetch();
 
   const isServerUnavailable =
@@ -37,11 +44,12 @@ export function CatalogScreen() {
           subtitle="Sets, minifigures and parts"
           trailing={<AccountButton />}
         >
-          <CatalogSearchField value={query} onChangeText={setQuery} />
+          <CatalogSearchField ref={inputRef} value={query} onChangeText={setQuery} />
         </ScreenHeader>
       }
     >
       <SearchResultList
+        ref={listRef}
         search={search}
         onSelect={openItemDetail}
         contentContainerStyle={contentStyle}

@@ -19,6 +19,7 @@ import { YearFilter } from './YearFilter';
 interface FilterSheetProps {
   filters: CatalogFilters;
   onApply: (filters: CatalogFilters) => void;
+  startsAtYear: boolean;
   onClose: () => void;
 }
 
@@ -30,7 +31,7 @@ function describeFilters({ type, theme, yearRange }: CatalogFilters): string {
 }
 
 /** Open while mounted. Edits a draft, which closing without Apply discards. */
-export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
+export function FilterSheet({ filters, onApply, startsAtYear, onClose }: FilterSheetProps) {
   const [draft, setDraft] = useState(filters);
   const { data: facets, isError, refetch } = useGetCatalogFacetsQuery();
 
@@ -46,6 +47,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
       title="Filters"
       subtitle={describeFilters(draft)}
       icon="options-outline"
+      startsAtEnd={startsAtYear}
       footer={
         <Row>
           <Button

@@ -1,11 +1,11 @@
 import { uniq } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
 
 import { OptionTile } from '@/components/forms/OptionTile';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { TextButton } from '@/components/primitives/TextButton';
+import { useIsLargeText } from '@/components/theme';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ThemeFacet } from '@/redux/api/generated/studshelfApi';
 
@@ -44,6 +44,7 @@ function listShownThemes(themes: ThemeFacet[], selectedTheme: string | null): st
 
 export function ThemeFilter({ themes, value, onChange }: ThemeFilterProps) {
   const listSheet = useDisclosure();
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="xs">
       <SectionHeader
@@ -59,7 +60,7 @@ export function ThemeFilter({ themes, value, onChange }: ThemeFilterProps) {
             leading={<ThemeSwatch theme={theme} />}
             isSelected={theme === value}
             onPress={() => onChange(theme === value ? null : theme)}
-            style={styles.tile}
+            style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : '45%' }}
           />
         ))}
       </Row>
@@ -74,5 +75,3 @@ export function ThemeFilter({ themes, value, onChange }: ThemeFilterProps) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '45%' } });

@@ -1,5 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { MAX_QUERY_LENGTH } from '@/components/catalog/CatalogSearchField';
 import { ITEM_TYPE_OPTIONS } from '@/components/catalog/ItemTypeControl';
@@ -10,6 +11,8 @@ interface SearchState {
   query: string;
   filters: CatalogFilters;
 }
+
+const EMPTY_SEARCH: SearchState = { query: '', filters: DEFAULT_CATALOG_FILTERS };
 
 function parseRouteSearch(q: string | undefined, type: string | undefined): SearchState | null {
   if (q === undefined && type === undefined) {
@@ -22,12 +25,26 @@ function parseRouteSearch(q: string | undefined, type: string | undefined): Sear
   };
 }
 
-/** The route parameters `q` and `type` decide the search until the user changes it. */
+/**
+ * The route parameters `q` and `type` decide the search until the user changes it. An empty `q`
+ * starts a new search, with the input focused.
+ */
 export function useSearchState() {
   const { q, type } = useLocalSearchParams<{ q?: string; type?: string }>();
   const routeSearch = useMemo(() => parseRouteSearch(q, type), [q, type]);
-  const [editedSearch, setEditedSearch] = useState({ query: '', filters: DEFAULT_CATALOG_FILTERS });
+  const [editedSearch, setEditedSearch] = useState(EMPTY_SEARCH);
   const search = routeSearch ?? editedSearch;
+  const inputRef = useRef<TextInput>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (q === '') {
+        setEditedSearch(EMPTY_SEARCH);
+        router.setParams({ q: undefined });
+        inputRef.current?.focus();
+      }
+    }, [q]),
+  );
 
   function updateSearch(changes: Partial<SearchState>) {
     setEditedSearch({ ...search, ...changes });
@@ -38,6 +55,7 @@ export function useSearchState() {
 
   return {
     ...search,
+    inputRef,
     setQuery: (query: string) => updateSearch({ query }),
     setFilters: (filters: CatalogFilters) => updateSearch({ filters }),
   };

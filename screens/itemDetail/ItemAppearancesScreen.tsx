@@ -16,7 +16,7 @@ import { SPACING } from '@/components/theme';
 import { useCatalogItem } from '@/hooks/useCatalogItem';
 import { catalogApi } from '@/redux/api/catalogApi';
 import { getCachedAt } from '@/redux/api/getCachedAt';
-import { formatNumber } from '@/utils/numbers';
+import { formatCount } from '@/utils/numbers';
 
 import { AppearanceRow } from './AppearanceRow';
 import { ItemPlaceholderScreen } from './ItemPlaceholderScreen';
@@ -59,8 +59,8 @@ export function ItemAppearancesScreen() {
               onRetry={paging.refetch}
             />
             <SectionHeader
-              title="Newest first"
-              detail={formatNumber(item.appearances.totalCount)}
+              title={formatCount(item.appearances.totalCount, 'item')}
+              detail="Newest first"
             />
           </Column>
         }

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { AccountButton } from '@/components/account/AccountButton';
 import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Column } from '@/components/layout/Column';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -70,9 +71,7 @@ export function ItemDetail({ summary, request, initialColorId }: ItemDetailProps
         />
         <Column gap="section" style={contentStyle}>
           <ConnectionBanner
-            message={
-              item ? 'Showing saved details' : 'Some details are missing, but you can add a copy'
-            }
+            message={item ? 'Showing saved details' : 'Showing the basics'}
             hasRequestFailed={isError || cachedAt !== null}
             onRetry={refetch}
           />
@@ -87,6 +86,14 @@ export function ItemDetail({ summary, request, initialColorId }: ItemDetailProps
           {valueRanges && <ValuePanel item={summary} valueRanges={valueRanges} />}
           {!item && !isError && <ListSkeleton rowCount={4} />}
           <OwnedCopies item={summary} counterparts={item?.counterparts} />
+          {!valueRanges && isError && (
+            <EmptyState
+              isCompact
+              icon="cloud-offline-outline"
+              title="More when you reconnect"
+              message="This item's value and contents aren't saved on this phone yet."
+            />
+          )}
           {item && (
             <>
               <RelatedLinks item={item} />

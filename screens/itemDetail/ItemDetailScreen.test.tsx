@@ -143,6 +143,20 @@ it('says when the item does not exist', async () => {
   expect(await screen.findByText('Item not found')).toBeOnTheScreen();
 });
 
+it('shows a figure from the bag code table while its request hangs', async () => {
+  const entry = buildBagCodeEntry('6472866', 'Film Noir Detective');
+
+  await renderItem(entry.item, {
+    prepareServer(server) {
+      server.setResponse('GET /catalog/bag-codes', { items: [entry] });
+      server.setHandler(`GET /catalog/${entry.item.id}`, () => new Promise(() => {}));
+    },
+  });
+
+  expect(await screen.findByRole('heading', { name: 'Film Noir Detective' })).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
 describe('when the detail cannot be loaded', () => {
   it('offers a retry', async () => {
     const app = await renderWithFailingDetail(explorer);

@@ -7,7 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
 import { Badge } from '@/components/primitives/Badge';
 import { ScalePressable } from '@/components/primitives/ScalePressable';
-import { createStyleHook, RADIUS, SPACING } from '@/components/theme';
+import { createStyleHook, RADIUS, SPACING, useIsLargeText } from '@/components/theme';
 import { useColors } from '@/hooks/useColors';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ColorVariant, ItemSummary } from '@/redux/api/generated/studshelfApi';
@@ -21,6 +21,9 @@ interface ItemHeroProps {
 }
 
 const OVERSCROLL_HEIGHT = 1000;
+
+// A longer name would make the column beside the image taller than the image.
+const MAX_SIDE_NAME_LENGTH = 64;
 
 /** The column beside the image holds about ten letters of the largest style. */
 function selectNameVariant(name: string) {
@@ -37,36 +40,43 @@ export function ItemHero({ item, colorVariant, ownedCount }: ItemHeroProps) {
   const { findColor } = useColors();
   const { imageUrl } = colorVariant ?? item;
   const imageProps = { item, imageUrl, rgb: findColor(colorVariant?.colorId ?? null)?.rgb };
+  const isNameUnderImage = useIsLargeText() || item.name.length > MAX_SIDE_NAME_LENGTH;
+  const nameHeading = (
+    <AppText role="heading" variant={selectNameVariant(item.name)} color="onHeader" selectable>
+      {item.name}
+    </AppText>
+  );
 
   return (
     <View style={styles.hero}>
       <View style={styles.overscroll} />
-      <ScalePressable aria-label="View image" onPress={viewer.open} style={styles.image}>
-        <ItemImage {...imageProps} size="100%" radius={RADIUS.heroArtwork} />
-      </ScalePressable>
-      <Column gap="sm" flex={1}>
-        <AppText variant="overline" color="onHeaderMuted" selectable>
-          {formatItemTitle(item)}
-        </AppText>
-        <AppText role="heading" variant={selectNameVariant(item.name)} color="onHeader" selectable>
-          {item.name}
-        </AppText>
-        {item.theme !== null && (
-          <AppText variant="bodySmall" color="onHeaderMuted">
-            {item.theme}
+      <Row gap="xl">
+        <ScalePressable aria-label="View image" onPress={viewer.open} style={styles.image}>
+          <ItemImage {...imageProps} size="100%" radius={RADIUS.heroArtwork} />
+        </ScalePressable>
+        <Column gap="sm" flex={1}>
+          <AppText variant="overline" color="onHeaderMuted" selectable>
+            {formatItemTitle(item)}
           </AppText>
-        )}
-        {ownedCount > 0 && (
-          <Row style={styles.ownership}>
-            <Badge
-              tone="accent"
-              size="large"
-              icon="checkmark-circle"
-              label={`You own ${formatNumber(ownedCount)}`}
-            />
-          </Row>
-        )}
-      </Column>
+          {!isNameUnderImage && nameHeading}
+          {item.theme !== null && (
+            <AppText variant="bodySmall" color="onHeaderMuted">
+              {item.theme}
+            </AppText>
+          )}
+          {ownedCount > 0 && (
+            <Row style={styles.ownership}>
+              <Badge
+                tone="accent"
+                size="large"
+                icon="checkmark-circle"
+                label={`You own ${formatNumber(ownedCount)}`}
+              />
+            </Row>
+          )}
+        </Column>
+      </Row>
+      {isNameUnderImage && nameHeading}
       <ImageViewer
         isOpen={viewer.isOpen}
         onClose={viewer.close}
@@ -84,9 +94,7 @@ export function ItemHero({ item, colorVariant, ownedCount }: ItemHeroProps) {
 
 const useStyles = createStyleHook((colors) => ({
   hero: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.lg,
     padding: SPACING.page,
     paddingTop: SPACING.xs,
     borderBottomLeftRadius: RADIUS.hero,

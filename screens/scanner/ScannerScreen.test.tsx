@@ -205,6 +205,16 @@ describe('the tray', () => {
     ]);
   });
 
+  it('tells an offline guest that adding needs a connection', async () => {
+    const app = await renderScanner();
+    await scanCode('6472866');
+    await app.setOnline(false);
+
+    await pressButton(/^Scanned boxes/);
+
+    expect(await screen.findByText('Connect and sign in to add these')).toBeOnTheScreen();
+  });
+
   it('restores cleared boxes on Undo', async () => {
     await renderScanner();
     await scanCode('6472866');

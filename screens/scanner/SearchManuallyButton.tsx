@@ -9,7 +9,7 @@ export function SearchManuallyButton({ variant }: { variant?: ButtonVariant }) {
       label="Search manually"
       icon="search-outline"
       variant={variant}
-      onPress={() => router.navigate('/')}
+      onPress={() => router.navigate({ pathname: '/', params: { q: '' } })}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { SAVE_FAILED_TOAST } from '@/components/copies/saveFailedToast';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { useAddedCopiesToast } from '@/hooks/useAddedCopiesToast';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -24,7 +25,7 @@ export function useScannedBoxActions() {
     try {
       await dispatch(saveCopies(boxes.map(toSealedCopy)));
     } catch {
-      showToast({ tone: 'danger', message: "Couldn't save on this phone. Try again." });
+      showToast(SAVE_FAILED_TOAST);
       return;
     }
     dispatch(boxesRemoved(boxes));
