@@ -1,23 +1,30 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
 import { useSession } from '@/hooks/useSession';
 import { useGetValuationQuery } from '@/redux/api/generated/studshelfApi';
 import { getCachedAt } from '@/redux/api/getCachedAt';
+import { selectBagCodeValues } from '@/redux/selectors/selectBagCodeValues';
 import { indexValuation } from '@/utils/valuation';
 
-/** Offline, `valuation` is the last stored one. Until there is one, it has no ranges. */
+/** Offline, `valuation` is the last stored one. The bag code table fills its gaps. */
 export function useValuation() {
   const { isSignedIn } = useSession();
   const currency = useDisplayCurrency();
   const { currentData, isFetching, isError, refetch } = useGetValuationQuery(
     isSignedIn ? { currency } : skipToken,
   );
-  const valuation = useMemo(
-    () =>
-      indexValuation(currentData ?? { currency, computedAt: null, items: [], convertedPrices: [] }),
+  const response = useMemo(
+    () => currentData ?? { currency, computedAt: null, items: [], convertedPrices: [] },
     [currentData, currency],
+  );
+  const bagCodeValues = useAppSelector((state) => selectBagCodeValues(state, response), isEqual);
+  const valuation = useMemo(
+    () => indexValuation({ ...response, items: [...response.items, ...bagCodeValues] }),
+    [response, bagCodeValues],
   );
   return {
     valuation,

@@ -2,7 +2,11 @@ import { buildCopy } from '@/dev/testing/buildCopy';
 import { buildItem } from '@/dev/testing/buildItem';
 import { buildValuation } from '@/dev/testing/buildValuation';
 
-import { calculateCollectionTotals, calculateSalesTotals } from './collectionTotals';
+import {
+  calculateCollectionTotals,
+  calculatePaidTotal,
+  calculateSalesTotals,
+} from './collectionTotals';
 import { indexValuation } from './valuation';
 
 const SET = buildItem();
@@ -66,16 +70,18 @@ describe('value', () => {
 });
 
 describe('paid', () => {
+  const calculatePaid = (copy) => calculatePaidTotal([buildCopy(copy)], VALUATION);
+
   it('uses the converted amount of a price in another currency', () => {
-    expect(calculateTotals(KRONE_PURCHASE).paid).toEqual({ amount: 42, copyCount: 1 });
+    expect(calculatePaid(KRONE_PURCHASE)).toEqual({ amount: 42, copyCount: 1 });
   });
 
   it('leaves out a foreign price that was edited after its conversion', () => {
-    expect(calculateTotals({ ...KRONE_PURCHASE, purchasePrice: '900' }).paid.copyCount).toBe(0);
+    expect(calculatePaid({ ...KRONE_PURCHASE, purchasePrice: '900' }).copyCount).toBe(0);
   });
 
   it('counts a price of 0', () => {
-    expect(calculateTotals({ purchasePrice: '0.00', purchaseCurrency: 'USD' }).paid).toEqual({
+    expect(calculatePaid({ purchasePrice: '0.00', purchaseCurrency: 'USD' })).toEqual({
       amount: 0,
       copyCount: 1,
     });

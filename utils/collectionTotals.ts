@@ -7,7 +7,7 @@ import {
   getSaleAmount,
   type ValuationIndex,
 } from '@/utils/valuation';
-import { addBounds, type Bounds } from '@/utils/valueRanges';
+import type { Bounds } from '@/utils/valueRanges';
 
 /** A sum, and the number of copies that it covers. */
 export interface AmountTotal {
@@ -20,7 +20,6 @@ export interface CollectionTotals {
   /** The sum of lows and the sum of highs; null when no copy has a range. */
   value: Bounds | null;
   valuedCopyCount: number;
-  paid: AmountTotal;
   quantitiesByType: Record<Copy['item']['type'], number>;
 }
 
@@ -51,20 +50,34 @@ export function calculateCollectionTotals(
   valuation: ValuationIndex,
 ): CollectionTotals {
   const unsoldCopies = copies.filter((copy) => copy.soldAt === null);
-  const totals: CollectionTotals = {
-    copyCount: unsoldCopies.length,
-    value: null,
-    valuedCopyCount: 0,
-    paid: sumAmounts(unsoldCopies, (copy) => getPurchaseAmount(copy, valuation)),
-    quantitiesByType: { set: 0, minifig: 0, part: 0 },
-  };
+  const quantitiesByType = { set: 0, minifig: 0, part: 0 };
+  const value = { low: 0, high: 0 };
+  let valuedCopyCount = 0;
   for (const copy of unsoldCopies) {
-    const value = getCopyValue(copy, valuation);
-    totals.value = addBounds(totals.value, value);
-    totals.valuedCopyCount += value ? 1 : 0;
-    totals.quantitiesByType[copy.item.type] += copy.quantity;
+    const copyValue = getCopyValue(copy, valuation);
+    if (copyValue) {
+      value.low += copyValue.low;
+      value.high += copyValue.high;
+      valuedCopyCount += 1;
+    }
+    quantitiesByType[copy.item.type] += copy.quantity;
   }
-  return totals;
+  return {
+    copyCount: unsoldCopies.length,
+    value: valuedCopyCount > 0 ? value : null,
+    valuedCopyCount,
+    quantitiesByType,
+  };
+}
+
+/** Totals the purchase prices of the unsold ones among `copies`. */
+export function calculatePaidTotal(
+  copies: readonly Copy[],
+  valuation: ValuationIndex,
+): AmountTotal {
+  return sumAmounts(copies, (copy) =>
+    copy.soldAt === null ? getPurchaseAmount(copy, valuation) : null,
+  );
 }
 
 /** Totals the sold ones among `copies`. */

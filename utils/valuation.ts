@@ -57,9 +57,10 @@ export function getCopyGrade({ sealed }: Pick<Copy, 'sealed'>): Grade {
 /** Returns the range of the copy's grade times its quantity, or null if it has none. */
 export function getCopyValue(copy: Copy, valuation: ValuationIndex): Bounds | null {
   const unitBounds = valuation.unitBoundsByItemId.get(copy.itemId)?.[getCopyGrade(copy)];
-  return unitBounds
-    ? { low: unitBounds.low * copy.quantity, high: unitBounds.high * copy.quantity }
-    : null;
+  if (!unitBounds || copy.quantity === 1) {
+    return unitBounds ?? null;
+  }
+  return { low: unitBounds.low * copy.quantity, high: unitBounds.high * copy.quantity };
 }
 
 export function getPurchasePrice(copy: Copy): Price {

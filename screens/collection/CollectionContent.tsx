@@ -21,6 +21,7 @@ import type { SortOrder } from './collectionSort';
 import { SegmentEmptyState } from './SegmentEmptyState';
 import { SelectionBar } from './SelectionBar';
 import { useCopySelection } from './useCopySelection';
+import { useSearchKeyPrecomputation } from './useSearchKeyPrecomputation';
 import { useSegmentContent, type Segment } from './useSegmentContent';
 
 const SEGMENT_OPTIONS: { value: Segment; label: string }[] = [
@@ -53,6 +54,7 @@ export function CollectionContent() {
     valuation,
   );
   const isEmpty = records.length === 0;
+  useSearchKeyPrecomputation(records, isSearchFocused);
 
   function changeSegment(nextSegment: Segment) {
     setSegment(nextSegment);

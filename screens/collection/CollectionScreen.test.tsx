@@ -1,7 +1,9 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
+import { buildBagCodeEntry } from '@/dev/testing/buildBagCodeEntry';
 import { buildItem } from '@/dev/testing/buildItem';
-import { buildValuation } from '@/dev/testing/buildValuation';
+import { buildGradeRange, buildValuation } from '@/dev/testing/buildValuation';
 import { renderScreen } from '@/dev/testing/renderApp';
 import { selectCopies } from '@/redux/selectors/records';
 import { saveCopies, saveWishlistEntries } from '@/redux/sync/saveRecords';
@@ -11,6 +13,9 @@ import { CollectionScreen } from './CollectionScreen';
 const SET = buildItem();
 const MINIFIG = buildItem({ type: 'minifig', number: 'fig-1', name: 'Harpy' });
 const VALUATION = buildValuation([{ item: SET, used: [40, 65], sealed: [72, 95] }]);
+const BAG_CODE_ENTRY = buildBagCodeEntry('6472340', 'Goatherd', {
+  valueRanges: [{ ...buildGradeRange('new_sealed', [5, 8]), currency: 'USD', computedAt: null }],
+});
 const TWO_COPIES = [
   { item: SET, wearGrade: 3 },
   { item: MINIFIG, wearGrade: 1 },
@@ -22,6 +27,7 @@ function renderCollection(drafts, wishlistDrafts = []) {
     prepare({ server }) {
       server.addItems([SET, MINIFIG]);
       server.setResponse('GET /me/valuation', VALUATION);
+      server.setResponse('GET /catalog/bag-codes', { items: [BAG_CODE_ENTRY] });
     },
     async prepareStore(store) {
       await store.dispatch(saveCopies(drafts));
@@ -146,4 +152,60 @@ it('keeps the sheet open with an error when storage fails', async () => {
   await confirmSheet('Delete 2 copies?', 'Delete');
 
   expect(await screen.findByText(/nothing was changed/)).toBeOnTheScreen();
+});
+
+it('values a figure that was scanned offline from the bag code table', async () => {
+  const app = await renderCollection(TWO_COPIES);
+  await screen.findByText('1 of 2 copies valued');
+  await app.setOnline(false);
+
+  await act(() => app.store.dispatch(saveCopies([{ item: BAG_CODE_ENTRY.item, sealed: true }])));
+
+  expect(await screen.findByText('$45–73')).toBeOnTheScreen();
+});
+
+it("leaves selection mode on Android's back button", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderCollection(TWO_COPIES);
+  const copyRow = await screen.findByRole('button', { name: /^Wear 3/ });
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await userEvent.longPress(copyRow);
+  await screen.findByText('1 selected');
+
+  await act(async () => addBackListener.mock.lastCall?.[1]());
+
+  expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
+});
+
+describe('one edit', () => {
+  async function renderOfflineCollection() {
+    const app = await renderCollection(TWO_COPIES);
+    await screen.findByText('1 of 2 copies valued');
+    await app.setOnline(false);
+    const { id } = selectCopies(app.store.getState()).find(({ itemId }) => itemId === SET.id);
+    const editCopy = (fields) =>
+      act(() => app.store.dispatch(saveCopies([{ id, item: SET, ...fields }])));
+    return { editCopy };
+  }
+
+  it('renders no row but its own', async () => {
+    const { editCopy } = await renderOfflineCollection();
+    const rowTexts = ['Galaxy Explorer', 'Wear 3', 'Harpy', 'Wear 1'];
+    // An element keeps the identity of its props until its component renders again.
+    const previousProps = rowTexts.map((text) => screen.getByText(text).props);
+
+    await editCopy({ location: 'Attic' });
+
+    expect(
+      rowTexts.filter((text, index) => screen.getByText(text).props !== previousProps[index]),
+    ).toEqual(['Wear 3']);
+  });
+
+  it("updates the total and its item's value", async () => {
+    const { editCopy } = await renderOfflineCollection();
+
+    await editCopy({ sealed: true });
+
+    expect(screen.getAllByText('$72–95')).toHaveLength(2);
+  });
 });

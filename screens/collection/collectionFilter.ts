@@ -27,7 +27,7 @@ export const EMPTY_FILTER: CollectionFilter = {
 // Records are immutable, so a key is computed once and not again for each keystroke.
 const searchKeys = new WeakMap<Copy | WishlistEntry, string>();
 
-function getSearchKey(record: Copy | WishlistEntry): string {
+export function getSearchKey(record: Copy | WishlistEntry): string {
   let searchKey = searchKeys.get(record);
   if (searchKey === undefined) {
     const { name, number, theme } = record.item;
@@ -66,7 +66,11 @@ export function filterByItem<Entry extends Copy | WishlistEntry>(
 
 export function filterCopies(copies: readonly Copy[], filter: CollectionFilter): Copy[] {
   const { condition, location } = filter;
-  return filterByItem(copies, filter).filter(
+  const itemMatches = filterByItem(copies, filter);
+  if (condition === null && location === null) {
+    return itemMatches;
+  }
+  return itemMatches.filter(
     (copy) =>
       (condition === null || matchesCondition(copy, condition)) &&
       (location === null || (copy.location ?? '') === location),

@@ -25,29 +25,41 @@ export type CollectionRow = { key: string } & (
 
 type ItemGroup = Extract<CollectionRow, { kind: 'item' }> & SortFields;
 
+function createItemGroup({ item, itemId, createdAt }: Copy): ItemGroup {
+  return {
+    kind: 'item',
+    key: itemId,
+    item,
+    copies: [],
+    value: null,
+    valuedCopyCount: 0,
+    date: createdAt,
+    amount: null,
+  };
+}
+
 function groupCopiesByItem(copies: readonly Copy[], valuation: ValuationIndex): ItemGroup[] {
   const groupsByItemId = new Map<string, ItemGroup>();
   for (const copy of copies) {
-    const { item, itemId, createdAt } = copy;
-    const group = groupsByItemId.get(itemId) ?? {
-      kind: 'item',
-      key: itemId,
-      item,
-      copies: [],
-      value: null,
-      valuedCopyCount: 0,
-      date: createdAt,
-      amount: null,
-    };
-    const value = getCopyValue(copy, valuation);
+    let group = groupsByItemId.get(copy.itemId);
+    if (!group) {
+      group = createItemGroup(copy);
+      groupsByItemId.set(copy.itemId, group);
+    }
     group.copies.push(copy);
-    group.value = addBounds(group.value, value);
-    group.valuedCopyCount += value ? 1 : 0;
-    group.amount = group.value?.high ?? null;
-    group.date = createdAt > group.date ? createdAt : group.date;
-    groupsByItemId.set(itemId, group);
+    group.date = copy.createdAt > group.date ? copy.createdAt : group.date;
+    const value = getCopyValue(copy, valuation);
+    if (value) {
+      group.value = addBounds(group.value, value);
+      group.valuedCopyCount += 1;
+      group.amount = (group.amount ?? 0) + value.high;
+    }
   }
-  return [...groupsByItemId.values()];
+  return Array.from(groupsByItemId.values());
+}
+
+function compareByCreation(first: Copy, second: Copy): number {
+  return compareKeys(first.createdAt, second.createdAt) || compareKeys(first.id, second.id);
 }
 
 /** An item and each of its copies are separate rows, so that a group of any size is virtualized. */
@@ -59,13 +71,10 @@ export function buildOwnedRows(
   const rows: CollectionRow[] = [];
   for (const group of sortEntries(groupCopiesByItem(copies, valuation), sortOrder)) {
     rows.push(group);
-    group.copies.sort(
-      (first, second) =>
-        compareKeys(first.createdAt, second.createdAt) || compareKeys(first.id, second.id),
-    );
-    group.copies.forEach((copy, index) => {
-      rows.push({ kind: 'copy', key: copy.id, copy, isLast: index === group.copies.length - 1 });
-    });
+    const lastCopy = group.copies.sort(compareByCreation)[group.copies.length - 1];
+    for (const copy of group.copies) {
+      rows.push({ kind: 'copy', key: copy.id, copy, isLast: copy === lastCopy });
+    }
   }
   return rows;
 }

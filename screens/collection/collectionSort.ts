@@ -27,7 +27,10 @@ const SORT_KEY_GETTERS: Record<SortOrder, (fields: SortFields) => number | strin
 };
 
 export function compareKeys(first: number | string, second: number | string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
 /** Entries without a value or a year come last. Ties keep one order, by item number. */
@@ -38,10 +41,11 @@ export function sortEntries<Entry extends SortFields>(
   const getSortKey = SORT_KEY_GETTERS[sortOrder];
   return entries
     .map((entry) => ({ entry, sortKey: getSortKey(entry) }))
-    .sort(
-      (first, second) =>
-        compareKeys(first.sortKey, second.sortKey) ||
-        compareKeys(first.entry.item.number, second.entry.item.number),
-    )
+    .sort((first, second) => {
+      if (first.sortKey === second.sortKey) {
+        return compareKeys(first.entry.item.number, second.entry.item.number);
+      }
+      return first.sortKey < second.sortKey ? -1 : 1;
+    })
     .map(({ entry }) => entry);
 }

@@ -2,6 +2,7 @@ import type { ItemType } from '@/redux/api/generated/studshelfApi';
 import type { Copy, WishlistEntry } from '@/types/records';
 import {
   calculateCollectionTotals,
+  calculatePaidTotal,
   calculateSalesTotals,
   formatCoverage,
 } from '@/utils/collectionTotals';
@@ -38,12 +39,13 @@ export function summarizeOwnedCopies(
   valuation: ValuationIndex,
 ): SegmentSummary {
   const { currency } = valuation;
-  const { copyCount, value, valuedCopyCount, paid, quantitiesByType } = calculateCollectionTotals(
+  const { copyCount, value, valuedCopyCount, quantitiesByType } = calculateCollectionTotals(
     copies,
     valuation,
   );
   const stats = buildTypeStats((type) => quantitiesByType[type]);
-  if (!value && paid.copyCount > 0) {
+  const paid = value ? null : calculatePaidTotal(copies, valuation);
+  if (paid && paid.copyCount > 0) {
     return {
       label: 'Total paid',
       headline: formatRoundedMoney(paid.amount, currency),

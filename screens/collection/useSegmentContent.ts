@@ -41,15 +41,16 @@ export function useSegmentContent(
   const copies = useAppSelector(selectCopies);
   const wishlistEntries = useAppSelector(selectWishlistEntries);
 
-  return useMemo(() => {
+  // The rows have their own memo, so that sorting repeats neither the filter nor the totals.
+  const { buildRows, ...content } = useMemo(() => {
     if (segment === 'wishlist') {
       const entries = filterByItem(wishlistEntries, filter);
       return {
         records: wishlistEntries,
         matchCount: entries.length,
         visibleCopies: [],
-        rows: buildWishlistRows(entries, valuation, sortOrder),
         summary: summarizeWishlist(entries, valuation),
+        buildRows: (order: SortOrder) => buildWishlistRows(entries, valuation, order),
       };
     }
     const isSold = segment === 'sold';
@@ -59,8 +60,12 @@ export function useSegmentContent(
       records,
       matchCount: visibleCopies.length,
       visibleCopies,
-      rows: (isSold ? buildSoldRows : buildOwnedRows)(visibleCopies, valuation, sortOrder),
       summary: (isSold ? summarizeSoldCopies : summarizeOwnedCopies)(visibleCopies, valuation),
+      buildRows: (order: SortOrder) =>
+        (isSold ? buildSoldRows : buildOwnedRows)(visibleCopies, valuation, order),
     };
-  }, [segment, filter, sortOrder, valuation, copies, wishlistEntries]);
+  }, [segment, filter, valuation, copies, wishlistEntries]);
+  const rows = useMemo(() => buildRows(sortOrder), [buildRows, sortOrder]);
+
+  return { ...content, rows };
 }

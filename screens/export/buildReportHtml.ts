@@ -1,13 +1,17 @@
 import { escape } from 'es-toolkit';
 
 import type { Copy } from '@/types/records';
-import { calculateCollectionTotals } from '@/utils/collectionTotals';
+import {
+  calculateCollectionTotals,
+  calculatePaidTotal,
+  formatCoverage,
+} from '@/utils/collectionTotals';
 import { getConditionSummary, getGradeLabel, WEAR_LABELS } from '@/utils/copyCondition';
 import { formatDate } from '@/utils/dates';
 import { ITEM_TYPE_LABELS } from '@/utils/itemLabels';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatMoney, formatMoneyRange } from '@/utils/money';
-import { formatCount, formatNumber } from '@/utils/numbers';
+import { formatNumber } from '@/utils/numbers';
 import { getCopyValue, type ValuationIndex } from '@/utils/valuation';
 import type { Bounds } from '@/utils/valueRanges';
 
@@ -61,16 +65,15 @@ function renderCopyRow(copy: Copy, { valuation, coverPhotos, getColorName }: Inv
 }
 
 function renderTotals({ copies, valuation }: InventoryReport): string {
-  const { copyCount, value, valuedCopyCount, paid } = calculateCollectionTotals(copies, valuation);
-  const describeCoverage = (count: number) =>
-    `${formatNumber(count)} of ${formatCount(copyCount, 'copy', 'copies')}`;
+  const { copyCount, value, valuedCopyCount } = calculateCollectionTotals(copies, valuation);
+  const paid = calculatePaidTotal(copies, valuation);
   const paidText = paid.copyCount > 0 ? formatMoney(paid.amount, valuation.currency) : '–';
   const tiles = [
     renderLines(formatNumber(copyCount), 'Copies'),
-    renderLines(paidText, `Paid, for ${describeCoverage(paid.copyCount)}`),
+    renderLines(paidText, `Paid, for ${formatCoverage(paid.copyCount, copyCount)}`),
     renderLines(
       formatValue(value, valuation.currency),
-      `Estimated value of ${describeCoverage(valuedCopyCount)}`,
+      `Estimated value of ${formatCoverage(valuedCopyCount, copyCount)}`,
     ),
   ];
   return `<section>${tiles.map((tile) => `<div>${tile}</div>`).join('')}</section>`;

@@ -40,7 +40,7 @@ function RealizedGainCard({ sales, currency }: { sales: SalesTotals; currency: s
 
 export function InsightSections({ statistics, valuation }: InsightSectionsProps) {
   const { currency, computedAt, hasSampleData } = valuation;
-  const { totals, sales, paidComparison, themeValues, valuedCopies, pieces } = statistics;
+  const { totals, sales, paidComparison, themeValues, mostValuableCopies, pieces } = statistics;
   const { value, valuedCopyCount, copyCount } = totals;
 
   return (
@@ -64,10 +64,10 @@ export function InsightSections({ statistics, valuation }: InsightSectionsProps)
         totalCopyCount={copyCount}
         currency={currency}
       />
-      {valuedCopies.length > 0 && (
+      {mostValuableCopies.length > 0 && (
         <>
           <ThemeValues themeValues={themeValues} currency={currency} />
-          <MostValuableCopies valuedCopies={valuedCopies} currency={currency} />
+          <MostValuableCopies valuedCopies={mostValuableCopies} currency={currency} />
         </>
       )}
       <RealizedGainCard sales={sales} currency={currency} />

@@ -20,7 +20,6 @@ interface MostValuableCopiesProps {
 }
 
 const COLLAPSED_ROW_COUNT = 3;
-const EXPANDED_ROW_COUNT = 20;
 
 export function MostValuableCopies({ valuedCopies, currency }: MostValuableCopiesProps) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,7 +38,7 @@ export function MostValuableCopies({ valuedCopies, currency }: MostValuableCopie
       />
       <ListCard>
         {valuedCopies
-          .slice(0, isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT)
+          .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
           .map(({ copy, value }) => (
             <ScalePressable
               key={copy.id}

@@ -45,13 +45,26 @@ it('merges the least valuable themes into one row', () => {
 });
 
 it('lists the most valuable unsold copy first', () => {
-  const { valuedCopies } = calculateStatistics([
+  const { mostValuableCopies } = calculateStatistics([
     { item: ITEMS[0] },
     { item: ITEMS[2] },
     { item: ITEMS[6], soldAt: '2026-01-01' },
   ]);
 
-  expect(valuedCopies.map(({ value }) => value.low)).toEqual([30, 10]);
+  expect(mostValuableCopies.map(({ value }) => value.low)).toEqual([30, 10]);
+});
+
+it('keeps the 20 most valuable copies', () => {
+  const copies = Array.from({ length: 30 }, (_, index) => ({
+    item: ITEMS[0],
+    quantity: index + 1,
+  }));
+
+  const { mostValuableCopies } = calculateStatistics(copies);
+
+  expect(mostValuableCopies.map(({ copy }) => copy.quantity)).toEqual(
+    Array.from({ length: 20 }, (_, index) => 30 - index),
+  );
 });
 
 it('counts the pieces of sets and lots, less missing parts', () => {

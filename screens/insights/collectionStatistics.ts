@@ -30,6 +30,7 @@ export interface PaidComparison {
 }
 
 const MAX_THEME_ROW_COUNT = 6;
+const MOST_VALUABLE_COUNT = 20;
 const NO_VALUE: Bounds = { low: 0, high: 0 };
 
 function compareByValue(first: { value: Bounds }, second: { value: Bounds }): number {
@@ -40,20 +41,34 @@ function sumValues(entries: readonly { value: Bounds }[]): Bounds {
   return entries.map(({ value }) => value).reduce(addBounds, null) ?? NO_VALUE;
 }
 
+/** Keeps a short sorted list, because sorting all copies takes longer than every other figure. */
+function listMostValuable(valuedCopies: ValuedCopy[]): ValuedCopy[] {
+  const mostValuable: ValuedCopy[] = [];
+  for (const valuedCopy of valuedCopies) {
+    const lastEntry = mostValuable[MOST_VALUABLE_COUNT - 1];
+    if (!lastEntry || compareByValue(valuedCopy, lastEntry) < 0) {
+      mostValuable.push(valuedCopy);
+      mostValuable.sort(compareByValue).splice(MOST_VALUABLE_COUNT);
+    }
+  }
+  return mostValuable;
+}
+
 function comparePaidWithValue(
   valuedCopies: ValuedCopy[],
   valuation: ValuationIndex,
 ): PaidComparison | null {
-  const pricedCopies = valuedCopies.filter(
-    ({ copy }) => getPurchaseAmount(copy, valuation) !== null,
-  );
-  const paid = sumAmounts(
-    pricedCopies.map(({ copy }) => copy),
-    (copy) => getPurchaseAmount(copy, valuation),
-  );
-  return paid.copyCount === 0
-    ? null
-    : { paidAmount: paid.amount, value: sumValues(pricedCopies), copyCount: paid.copyCount };
+  const comparison = { paidAmount: 0, value: { low: 0, high: 0 }, copyCount: 0 };
+  for (const { copy, value } of valuedCopies) {
+    const purchaseAmount = getPurchaseAmount(copy, valuation);
+    if (purchaseAmount !== null) {
+      comparison.paidAmount += purchaseAmount;
+      comparison.value.low += value.low;
+      comparison.value.high += value.high;
+      comparison.copyCount += 1;
+    }
+  }
+  return comparison.copyCount > 0 ? comparison : null;
 }
 
 function getThemeLabel({ item }: Copy): string {
@@ -94,18 +109,16 @@ function countPieces(copy: Copy): number | null {
 
 export function calculateCollectionStatistics(copies: readonly Copy[], valuation: ValuationIndex) {
   const unsoldCopies = copies.filter((copy) => copy.soldAt === null);
-  const valuedCopies = unsoldCopies
-    .flatMap((copy) => {
-      const value = getCopyValue(copy, valuation);
-      return value ? { copy, value } : [];
-    })
-    .sort(compareByValue);
+  const valuedCopies = unsoldCopies.flatMap((copy) => {
+    const value = getCopyValue(copy, valuation);
+    return value ? { copy, value } : [];
+  });
   return {
     totals: calculateCollectionTotals(unsoldCopies, valuation),
     sales: calculateSalesTotals(copies, valuation),
     paidComparison: comparePaidWithValue(valuedCopies, valuation),
     themeValues: calculateThemeValues(valuedCopies),
-    valuedCopies,
+    mostValuableCopies: listMostValuable(valuedCopies),
     pieces: sumAmounts(unsoldCopies, countPieces),
   };
 }
