@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import { readPreferences } from '@/lib/storage/preferencesStorage';
-import { readSession } from '@/lib/storage/sessionStorage';
+import { restoreSession } from '@/redux/session/sessionThunks';
 import {
   appForegrounded,
   appInitialized,
@@ -9,21 +9,14 @@ import {
   selectIsOnline,
 } from '@/redux/slices/appStatusSlice';
 import { preferencesRestored } from '@/redux/slices/preferencesSlice';
-import { sessionStarted } from '@/redux/slices/sessionSlice';
 import type { AppThunk } from '@/redux/types';
 
-/** Restores the preferences and the session. Unreadable storage starts the app as a guest. */
+/** Unreadable preferences take their defaults, and an unreadable session starts a guest's. */
 export function initializeApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    try {
-      dispatch(preferencesRestored(await readPreferences(services.keyValueStorage)));
-      const session = await readSession(services);
-      if (session) {
-        dispatch(sessionStarted(session));
-      }
-    } catch (error) {
-      services.crashReporter.reportError(error);
-    }
+  return async (dispatch, _getState, { services: { keyValueStorage, crashReporter } }) => {
+    const preferences = await readPreferences(keyValueStorage).catch(crashReporter.reportError);
+    dispatch(preferencesRestored(preferences ?? {}));
+    await dispatch(restoreSession()).catch(crashReporter.reportError);
     dispatch(appInitialized());
   };
 }

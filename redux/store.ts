@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 
 import { createHttpClient } from '@/lib/axios';
 import { createResponseCache } from '@/lib/storage/responseCache';
@@ -14,6 +15,7 @@ export function createStore(services: Services): AppStore {
   const extra: ThunkExtra = {
     services,
     responseCache: createResponseCache(services.keyValueStorage),
+    sessionLock: new Mutex(),
     syncSessionRef: { current: null },
     httpClient: createHttpClient({
       baseUrl: services.apiBaseUrl,

@@ -5,6 +5,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 
 import type { ResponseCache } from '@/lib/storage/responseCache';
@@ -16,6 +17,8 @@ export interface ThunkExtra {
   services: Services;
   httpClient: AxiosInstance;
   responseCache: ResponseCache;
+  /** Held while the stored session is read, written or erased. */
+  sessionLock: Mutex;
   syncSessionRef: SyncSessionRef;
 }
 

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/types/preferences';
+
 export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
@@ -127,6 +129,11 @@ export interface KeepAwake {
   deactivateKeepAwake(tag: string): Promise<void>;
 }
 
+export interface NativeAppearance {
+  /** Sets the color scheme of the controls that the system draws. */
+  setAppearance(appearance: Appearance): void;
+}
+
 export interface SyncFailure {
   recordType: string;
   errorCode: string;
@@ -173,6 +180,7 @@ export interface Services {
   shareSheet: ShareSheet;
   printer: Printer;
   keepAwake: KeepAwake;
+  nativeAppearance: NativeAppearance;
   crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   PdfViewer: ComponentType<PdfViewerProps>;

@@ -30,6 +30,7 @@ export async function createBrowserServices(apiBaseUrl: string): Promise<Service
     },
     imageCache: { prefetchImages: doNothing, clearImages: doNothing },
     keepAwake: { activateKeepAwake: doNothing, deactivateKeepAwake: doNothing },
+    nativeAppearance: { setAppearance: doNothing },
     settingsLauncher: { openAppSettings: async () => console.info('Opened the app settings') },
     shareSheet: {
       async shareFile({ uri }) {

@@ -1,4 +1,4 @@
-// Rewrites fixtures/ from the server of `npm run dev`: npx tsx dev/fake-server/recordFixtures.ts
+// Rewrites fixtures/ from the server of `npm run dev`: npm run record:fixtures
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 

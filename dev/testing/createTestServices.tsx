@@ -75,6 +75,7 @@ export function createTestServices(apiBaseUrl: string) {
     clock: { ...systemClock },
     uuidGenerator: { generateUuid: () => randomUUID() },
     networkMonitor: createManualNetworkMonitor(),
+    nativeAppearance: { setAppearance: jest.fn() },
     settingsLauncher: { openAppSettings: createAsyncMock() },
     shareSheet: {
       shareFile: jest.fn<Promise<void>, Parameters<ShareSheet['shareFile']>>(async () => {}),

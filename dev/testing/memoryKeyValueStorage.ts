@@ -22,3 +22,18 @@ export function createMemoryKeyValueStorage() {
   };
   return storage;
 }
+
+/**
+ * Makes the next `multiSet` store only its first entry and never settle, as when iOS kills the app
+ * during it. Resolves at that point.
+ */
+export function interruptNextWrite(storage: KeyValueStorage): Promise<void> {
+  const { multiSet } = storage;
+  return new Promise((resolve) => {
+    storage.multiSet = (entries) => {
+      storage.multiSet = multiSet;
+      resolve(multiSet(entries.slice(0, 1)));
+      return new Promise(() => {});
+    };
+  });
+}

@@ -8,6 +8,7 @@ import { documentPicker } from '@/lib/services/documentPicker';
 import { fileStorage } from '@/lib/services/fileStorage';
 import { fileUploader } from '@/lib/services/fileUploader';
 import { imageCache } from '@/lib/services/imageCache';
+import { nativeAppearance } from '@/lib/services/nativeAppearance';
 import { networkMonitor } from '@/lib/services/networkMonitor';
 import { photoPicker } from '@/lib/services/photoPicker';
 import { photoResizer } from '@/lib/services/photoResizer';
@@ -38,6 +39,7 @@ export function createDeviceServices({ apiBaseUrl, sentryDsn }: DeviceSettings):
     clock: systemClock,
     uuidGenerator: { generateUuid: randomUUID },
     networkMonitor,
+    nativeAppearance,
     settingsLauncher,
     shareSheet,
     printer,

@@ -1,4 +1,7 @@
-import { createMemoryKeyValueStorage } from '@/dev/testing/memoryKeyValueStorage';
+import {
+  createMemoryKeyValueStorage,
+  interruptNextWrite,
+} from '@/dev/testing/memoryKeyValueStorage';
 
 import { createResponseCache } from './responseCache';
 
@@ -17,7 +20,7 @@ it('stores a body that is larger than one storage value', async () => {
   expect((await cache.readResponse('key')).body === body).toBe(true);
 });
 
-it('keeps an emoji whole at a chunk boundary', async () => {
+it('keeps an emoji whole at a segment boundary', async () => {
   const cache = createResponseCache(createMemoryKeyValueStorage());
   const body = `x${'🧱'.repeat(400_000)}`;
 
@@ -26,7 +29,7 @@ it('keeps an emoji whole at a chunk boundary', async () => {
   expect((await cache.readResponse('key')).body === body).toBe(true);
 });
 
-it('removes the surplus chunks when a body shrinks', async () => {
+it('removes the surplus segments when a body shrinks', async () => {
   const storage = createMemoryKeyValueStorage();
   const cache = createResponseCache(storage);
   await cache.writeResponse('key', buildResponse({ body: 'x'.repeat(2_000_000) }));
@@ -75,4 +78,16 @@ it('keeps the previous response after a failed write', async () => {
   await expect(cache.writeResponse('key', buildResponse())).rejects.toThrow('disk full');
 
   expect((await cache.readResponse('key')).body).toBe('old');
+});
+
+it('discards a response whose write was interrupted', async () => {
+  const storage = createMemoryKeyValueStorage();
+  const cache = createResponseCache(storage);
+  await cache.writeResponse('key', buildResponse({ body: 'x'.repeat(2_000_000) }));
+  const interruption = interruptNextWrite(storage);
+
+  void cache.writeResponse('key', buildResponse());
+  await interruption;
+
+  expect(await createResponseCache(storage).readResponse('key')).toBeNull();
 });

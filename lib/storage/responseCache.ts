@@ -1,3 +1,7 @@
+import { Mutex } from 'async-mutex';
+import { chunk } from 'es-toolkit';
+
+import { splitIntoSegments, STORAGE_BATCH_SIZE } from '@/lib/storage/storageLimits';
 import type { KeyValueStorage } from '@/types/services';
 
 /** Each pool has its own size limit, so that browsing never evicts another pool's responses. */
@@ -9,51 +13,39 @@ const MAX_POOL_LENGTHS: Record<CachePool, number> = {
   ownedSets: 256 * MEGABYTE,
   browsing: 16 * MEGABYTE,
 };
-// Android limits a value to 2 MB, and a UTF-16 code unit takes up to 3 bytes.
-const MAX_CHUNK_LENGTH = 600_000;
-const READ_BATCH_SIZE = 500;
 const METADATA_SUFFIX = '#response';
 
-interface ResponseMetadata {
+export interface StoredResponse {
+  body: string;
   pool: CachePool;
   savedAt: number;
   etag: string | null;
-  length: number;
-  chunkCount: number;
+  /** The `currency` parameter of the request, which is no part of the key. */
+  currency?: unknown;
 }
 
-type ResponseDetails = Pick<ResponseMetadata, 'pool' | 'savedAt' | 'etag'>;
-
-export type StoredResponse = ResponseDetails & { body: string };
+interface ResponseMetadata extends Omit<StoredResponse, 'body'> {
+  length: number;
+  segmentCount: number;
+}
 
 export type ResponseCache = ReturnType<typeof createResponseCache>;
 
-function splitIntoChunks(body: string): string[] {
-  const chunks = [];
-  for (let start = 0; start < body.length;) {
-    const limit = start + MAX_CHUNK_LENGTH;
-    const splitsSurrogatePair = (body.codePointAt(limit - 1) ?? 0) > 0xffff;
-    const end = splitsSurrogatePair ? limit - 1 : limit;
-    chunks.push(body.slice(start, end));
-    start = end;
-  }
-  return chunks;
+function getSegmentKey(key: string, segmentIndex: number): string {
+  return `${key}#segment${segmentIndex}`;
 }
 
-function getChunkKey(key: string, chunkIndex: number): string {
-  return `${key}#chunk${chunkIndex}`;
-}
-
-function getChunkKeys(key: string, chunkCount: number): string[] {
-  return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(key, chunkIndex));
+function getSegmentKeys(key: string, segmentCount: number): string[] {
+  return Array.from({ length: segmentCount }, (_, segmentIndex) =>
+    getSegmentKey(key, segmentIndex),
+  );
 }
 
 async function readIndex(storage: KeyValueStorage): Promise<Map<string, ResponseMetadata>> {
   const metadataKeys = (await storage.getAllKeys()).filter((key) => key.endsWith(METADATA_SUFFIX));
   const index = new Map<string, ResponseMetadata>();
-  for (let start = 0; start < metadataKeys.length; start += READ_BATCH_SIZE) {
-    const entries = await storage.multiGet(metadataKeys.slice(start, start + READ_BATCH_SIZE));
-    for (const [metadataKey, value] of entries) {
+  for (const keys of chunk(metadataKeys, STORAGE_BATCH_SIZE)) {
+    for (const [metadataKey, value] of await storage.multiGet(keys)) {
       if (value !== null) {
         index.set(metadataKey.slice(0, -METADATA_SUFFIX.length), JSON.parse(value));
       }
@@ -65,14 +57,8 @@ async function readIndex(storage: KeyValueStorage): Promise<Map<string, Response
 /** Stores response bodies. A pool that exceeds its limit evicts its least recently saved ones. */
 export function createResponseCache(storage: KeyValueStorage, maxPoolLengths = MAX_POOL_LENGTHS) {
   let loadedIndex: Map<string, ResponseMetadata> | undefined;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  // Operations run one at a time, so that a read never mixes the chunks of two responses.
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
+  // Operations run one at a time, so that a read never mixes the segments of two responses.
+  const lock = new Mutex();
 
   async function getIndex() {
     loadedIndex ??= await readIndex(storage);
@@ -81,9 +67,9 @@ export function createResponseCache(storage: KeyValueStorage, maxPoolLengths = M
 
   async function removeEntries(entries: [string, ResponseMetadata][]) {
     await storage.multiRemove(
-      entries.flatMap(([key, { chunkCount }]) => [
+      entries.flatMap(([key, { segmentCount }]) => [
         key + METADATA_SUFFIX,
-        ...getChunkKeys(key, chunkCount),
+        ...getSegmentKeys(key, segmentCount),
       ]),
     );
     entries.forEach(([key]) => loadedIndex?.delete(key));
@@ -104,38 +90,44 @@ export function createResponseCache(storage: KeyValueStorage, maxPoolLengths = M
     if (storedMetadata === null) {
       return null;
     }
-    const { pool, savedAt, etag, chunkCount }: ResponseMetadata = JSON.parse(storedMetadata);
-    const chunks = await storage.multiGet(getChunkKeys(key, chunkCount));
-    return { pool, savedAt, etag, body: chunks.map(([, chunk]) => chunk).join('') };
+    const { length, segmentCount, ...details }: ResponseMetadata = JSON.parse(storedMetadata);
+    const segments = await storage.multiGet(getSegmentKeys(key, segmentCount));
+    const body = segments.map(([, segment]) => segment).join('');
+    // iOS writes each large value to its own file, so a killed app can leave a write incomplete.
+    return body.length === length ? { ...details, body } : null;
   }
 
   async function writeResponse(key: string, { body, ...details }: StoredResponse) {
     const index = await getIndex();
     const previous = index.get(key);
-    const chunks = splitIntoChunks(body);
+    const segments = splitIntoSegments(body);
     const pool = previous?.pool === 'ownedSets' ? previous.pool : details.pool;
-    const metadata = { ...details, pool, length: body.length, chunkCount: chunks.length };
+    const metadata = { ...details, pool, length: body.length, segmentCount: segments.length };
 
     await storage.multiSet([
-      ...chunks.map((chunk, chunkIndex) => [getChunkKey(key, chunkIndex), chunk] as const),
+      ...segments.map(
+        (segment, segmentIndex) => [getSegmentKey(key, segmentIndex), segment] as const,
+      ),
       [key + METADATA_SUFFIX, JSON.stringify(metadata)],
     ]);
     index.set(key, metadata);
-    await storage.multiRemove(getChunkKeys(key, previous?.chunkCount ?? 0).slice(chunks.length));
+    await storage.multiRemove(
+      getSegmentKeys(key, previous?.segmentCount ?? 0).slice(segments.length),
+    );
     await evictOldestEntries(pool);
   }
 
   return {
-    readResponse: (key: string) => enqueueOperation(() => readResponse(key)),
+    readResponse: (key: string) => lock.runExclusive(() => readResponse(key)),
     /** A response that is in the `ownedSets` pool stays there. */
     writeResponse: (key: string, response: StoredResponse) =>
-      enqueueOperation(() => writeResponse(key, response)),
+      lock.runExclusive(() => writeResponse(key, response)),
     removeResponses: (isRemoved: (key: string, pool: CachePool) => boolean) =>
-      enqueueOperation(async () =>
+      lock.runExclusive(async () =>
         removeEntries([...(await getIndex())].filter(([key, { pool }]) => isRemoved(key, pool))),
       ),
     listKeys: (pool: CachePool) =>
-      enqueueOperation(async () =>
+      lock.runExclusive(async () =>
         [...(await getIndex())].filter(([, entry]) => entry.pool === pool).map(([key]) => key),
       ),
   };

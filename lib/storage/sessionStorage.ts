@@ -29,6 +29,8 @@ export async function writeUser(services: Services, user: User): Promise<void> {
 }
 
 export async function writeSession(services: Services, { user, token }: Session): Promise<void> {
+  // If a later step fails, an earlier token would send this user's records to another account.
+  await services.tokenStorage.deleteToken();
   await writeUser(services, user);
   await services.tokenStorage.setToken(token);
 }

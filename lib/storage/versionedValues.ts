@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 
+import { splitIntoSegments, STORAGE_BATCH_SIZE } from '@/lib/storage/storageLimits';
 import type { KeyValueStorage } from '@/types/services';
 
 export interface VersionedValue {
@@ -7,50 +8,35 @@ export interface VersionedValue {
   value: unknown;
 }
 
-type StoredValue = VersionedValue | { segmentCount: number };
+/** A value that is too large for one key, such as a MOC with 5,000 parts, lists its segments. */
+type StoredValue = VersionedValue | { segmentKeys: string[] };
 
-// AsyncStorage's multiGet is quadratic in the number of keys.
-export const STORAGE_BATCH_SIZE = 500;
-// Android cannot read a value above 2 MB, which a MOC with 5,000 parts can reach.
-// A UTF-16 code unit takes at most 3 bytes.
-const MAX_SEGMENT_LENGTH = 600_000;
 const SEGMENT_SEPARATOR = '#';
-const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
-function getSegmentKey(key: string, segmentIndex: number): string {
-  return `${key}${SEGMENT_SEPARATOR}${segmentIndex}`;
-}
-
-function splitIntoSegments(text: string): string[] {
-  const segments: string[] = [];
-  for (let start = 0; start < text.length;) {
-    const lastIndex = start + MAX_SEGMENT_LENGTH - 1;
-    const splitsSurrogatePair = (text.codePointAt(lastIndex) ?? 0) > MAX_SINGLE_UNIT_CODE_POINT;
-    const end = splitsSurrogatePair ? lastIndex : lastIndex + 1;
-    segments.push(text.slice(start, end));
-    start = end;
-  }
-  return segments;
-}
-
-function serializeValue(key: string, versionedValue: VersionedValue): [string, string][] {
-  const text = JSON.stringify(versionedValue);
-  if (text.length <= MAX_SEGMENT_LENGTH) {
+/**
+ * iOS writes each large value to its own file, so a killed app can leave a `multiSet` incomplete.
+ * With a new `writeId` in the segment keys, the previous value stays whole until it is replaced.
+ */
+function serializeValue(key: string, value: VersionedValue, writeId: string): [string, string][] {
+  const text = JSON.stringify(value);
+  const segmentEntries = splitIntoSegments(text).map((segment, index): [string, string] => [
+    `${key}${SEGMENT_SEPARATOR}${writeId}:${index}`,
+    segment,
+  ]);
+  if (segmentEntries.length === 1) {
     return [[key, text]];
   }
-  const segments = splitIntoSegments(text);
-  return [
-    ...segments.map((segment, index): [string, string] => [getSegmentKey(key, index), segment]),
-    [key, JSON.stringify({ segmentCount: segments.length })],
-  ];
+  const segmentKeys = segmentEntries.map(([segmentKey]) => segmentKey);
+  return [...segmentEntries, [key, JSON.stringify({ segmentKeys })]];
 }
 
-/** Writes all of `values` with one `multiSet`. */
+/** Writes all of `values` with one `multiSet`. The next read removes replaced segments. */
 export function writeVersionedValues(
   storage: KeyValueStorage,
   values: [key: string, versionedValue: VersionedValue][],
+  writeId: string,
 ): Promise<void> {
-  return storage.multiSet(values.flatMap(([key, value]) => serializeValue(key, value)));
+  return storage.multiSet(values.flatMap(([key, value]) => serializeValue(key, value, writeId)));
 }
 
 /** Maps each key under `keyPrefix` to its value, or to null if the value is not valid JSON. */
@@ -62,14 +48,12 @@ export async function readVersionedValues(
   const valueKeys = allKeys.filter((key) => !key.includes(SEGMENT_SEPARATOR));
   const unusedSegmentKeys = new Set(allKeys.filter((key) => key.includes(SEGMENT_SEPARATOR)));
 
-  async function parseValue(key: string, text: string): Promise<VersionedValue> {
+  async function parseValue(text: string): Promise<VersionedValue> {
     const storedValue: StoredValue = JSON.parse(text);
-    if (!('segmentCount' in storedValue)) {
+    if (!('segmentKeys' in storedValue)) {
       return storedValue;
     }
-    const segmentKeys = Array.from({ length: storedValue.segmentCount }, (_, index) =>
-      getSegmentKey(key, index),
-    );
+    const { segmentKeys } = storedValue;
     segmentKeys.forEach((segmentKey) => unusedSegmentKeys.delete(segmentKey));
     const segments = await Promise.all(segmentKeys.map((name) => storage.getItem(name)));
     return JSON.parse(segments.join(''));
@@ -79,7 +63,7 @@ export async function readVersionedValues(
   for (const keys of chunk(valueKeys, STORAGE_BATCH_SIZE)) {
     for (const [key, text] of await storage.multiGet(keys)) {
       try {
-        values.set(key, await parseValue(key, text ?? ''));
+        values.set(key, await parseValue(text ?? ''));
       } catch (error) {
         if (!(error instanceof SyntaxError)) {
           throw error;

@@ -30,6 +30,17 @@ it('serves an owned set offline that was never opened', async () => {
   expect(data).toMatchObject({ name: SET.name, contents: [] });
 });
 
+it('serves an owned set offline after a currency change', async () => {
+  const { store, setOnline } = await startAppWithOwnedSet();
+  setOnline(false);
+
+  const { data } = await store.dispatch(
+    studshelfApi.endpoints.getCatalogItem.initiate({ id: SET.id, currency: 'EUR' }),
+  );
+
+  expect(data).toMatchObject({ name: SET.name, contents: [] });
+});
+
 it('releases a set whose last copy is deleted', async () => {
   const { store, copy } = await startAppWithOwnedSet();
 

@@ -33,6 +33,7 @@ export function cacheOwnedSets(signal: AbortSignal): AppThunk<Promise<void>> {
         await responseCache.writeResponse(key, {
           body: JSON.stringify(response.data),
           etag: response.headers.etag ?? null,
+          currency: request.params?.currency,
           pool: 'ownedSets',
           savedAt: services.clock.getCurrentTime(),
         });

@@ -38,6 +38,20 @@ describe('a browsed response', () => {
     expect(getCachedAt((await refetchSearch(store)).data)).toBe(1234);
   });
 
+  it("is served in place of a proxy's HTML page", async () => {
+    const { server, store } = await startAppWithStoredSearch();
+    server.setHandler('GET /catalog', (context) => context.html('<h1>Maintenance</h1>'));
+
+    expect((await refetchSearch(store)).data).toMatchObject(SEARCH_PAGE);
+  });
+
+  it('is served when the server does not answer', async () => {
+    const { server, store } = await startAppWithStoredSearch();
+    server.setHandler('GET /catalog', () => new Promise(() => {}));
+
+    expect(getCachedAt((await refetchSearch(store)).data)).toBe(1234);
+  });
+
   it('is not served for other parameters', async () => {
     const { store, setOnline } = await startAppWithStoredSearch();
     setOnline(false);
@@ -103,6 +117,36 @@ describe('reference data', () => {
     const request = store.dispatch(getCatalogFacets.initiate(undefined, { forceRefetch: true }));
 
     expect(await request.unwrap()).toEqual({ themes: ['stored'] });
+  });
+});
+
+describe('a response in another currency', () => {
+  async function startAppWithDollarValuation() {
+    const app = await startTestApp({ isSignedIn: true });
+    app.server.setHandler('GET /me/valuation', (context) =>
+      context.req.header('If-None-Match')
+        ? context.body(null, 304)
+        : context.json({ currency: context.req.query('currency') }, 200, { ETag: '"v1"' }),
+    );
+    await app.store.dispatch(getValuation.initiate({ currency: 'USD' }));
+    return app;
+  }
+
+  it('is served offline', async () => {
+    const { store, setOnline } = await startAppWithDollarValuation();
+    setOnline(false);
+
+    const { data } = await store.dispatch(getValuation.initiate({ currency: 'EUR' }));
+
+    expect(data.currency).toBe('USD');
+  });
+
+  it('is neither served nor revalidated online', async () => {
+    const { store } = await startAppWithDollarValuation();
+
+    const { data } = await store.dispatch(getValuation.initiate({ currency: 'EUR' }));
+
+    expect(data.currency).toBe('EUR');
   });
 });
 

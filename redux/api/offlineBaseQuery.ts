@@ -13,6 +13,9 @@ export interface OfflineQueryMeta {
 
 type OfflineBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError, object, OfflineQueryMeta>;
 
+// On a weak signal, a stored response is more useful than the rest of the default timeout.
+const STORED_FALLBACK_TIMEOUT_MS = 5000;
+
 // RTK Query types `extra` and `getState` as unknown; createStore supplies both.
 function getExtra(api: BaseQueryApi) {
   return api.extra as ThunkExtra;
@@ -30,19 +33,25 @@ async function queryWithCache(request: ApiRequest, policy: OfflinePolicy, api: B
 
   // A storage failure is reported, and never fails a request that the server can answer.
   const stored = await responseCache.readResponse(key).catch(crashReporter.reportError);
-  if (stored && policy.pool === 'reference' && !api.forced) {
-    return { data: JSON.parse(stored.body), meta: { needsRevalidation: true } };
+  const currency = request.params?.currency;
+  // A response in another currency only replaces a failed request.
+  const equivalent = stored?.currency === currency ? stored : null;
+  if (equivalent && policy.pool === 'reference' && !api.forced) {
+    return { data: JSON.parse(equivalent.body), meta: { needsRevalidation: true } };
   }
 
   try {
-    const headers = { ...request.headers, 'If-None-Match': stored?.etag ?? undefined };
-    const response = await sendRequest(httpClient, { ...request, headers }, api.signal);
-    const unchangedBody = response.status === 304 ? stored?.body : undefined;
+    const headers = { ...request.headers, 'If-None-Match': equivalent?.etag ?? undefined };
+    const timeoutMs =
+      stored && policy.pool === 'browsing' ? STORED_FALLBACK_TIMEOUT_MS : request.timeoutMs;
+    const response = await sendRequest(httpClient, { ...request, headers, timeoutMs }, api.signal);
+    const unchangedBody = response.status === 304 ? equivalent?.body : undefined;
     if (getUserId(api) === userId) {
       responseCache
         .writeResponse(key, {
           body: unchangedBody ?? JSON.stringify(response.data),
           etag: response.headers.etag ?? null,
+          currency,
           pool: policy.pool,
           savedAt: clock.getCurrentTime(),
         })

@@ -24,8 +24,12 @@ export function findOfflinePolicy({ url, method = 'GET' }: ApiRequest): OfflineP
   return OFFLINE_POLICIES.find(({ pathPattern }) => method === 'GET' && pathPattern.test(url));
 }
 
-/** `userId` is null for a guest and for a response that is the same for everyone. */
+/**
+ * `userId` is null for a guest and for a response that is the same for everyone. The key omits
+ * `currency`, so that a stored response is still available after an offline currency change.
+ */
 export function getResponseKey({ url, params = {} }: ApiRequest, userId: string | null): string {
   const prefix = userId === null ? 'public:' : getUserKeyPrefix(userId);
-  return `${prefix}${url}?${JSON.stringify(params, Object.keys(params).sort())}`;
+  const paramNames = Object.keys(params).filter((name) => name !== 'currency');
+  return `${prefix}${url}?${JSON.stringify(params, paramNames.sort())}`;
 }

@@ -22,6 +22,9 @@ export function sendRequest(
     signal,
     data: body,
     timeout: timeoutMs,
+    // A proxy's HTML page must fail the request, and never replace a stored response.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
     validateStatus: (status) => status < 300 || status === 304,
   });
 }

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 
 import { launchStore, startTestApp } from '@/dev/testing/startTestApp';
+import { writePreferences } from '@/lib/storage/preferencesStorage';
 import { studshelfApi } from '@/redux/api/generated/studshelfApi';
 import { selectDisplayCurrency } from '@/redux/selectors/selectDisplayCurrency';
 import { preferencesChanged, selectAppearance } from '@/redux/slices/preferencesSlice';
@@ -44,4 +45,12 @@ it('restores a preference after a restart', async () => {
   const restartedStore = await launchStore(services);
 
   expect(selectAppearance(restartedStore.getState())).toBe('dark');
+});
+
+it('applies a stored appearance to native controls at launch', async () => {
+  const { services } = await startTestApp({
+    prepare: ({ services }) => writePreferences(services.keyValueStorage, { appearance: 'dark' }),
+  });
+
+  expect(services.nativeAppearance.setAppearance).toHaveBeenLastCalledWith('dark');
 });

@@ -1,11 +1,7 @@
-import type { RootState } from '@/redux/types';
 import type { DisplayCurrency } from '@/redux/api/generated/studshelfApi';
+import type { RootState } from '@/redux/types';
 
 export function selectDisplayCurrency({ session, preferences }: RootState): DisplayCurrency {
-  return (
-    session.user?.displayCurrency ??
-    preferences.chosenCurrency ??
-    preferences.deviceCurrency ??
-    'USD'
-  );
+  const accountCurrency = preferences.isCurrencyPending ? null : session.user?.displayCurrency;
+  return accountCurrency ?? preferences.chosenCurrency ?? preferences.deviceCurrency ?? 'USD';
 }

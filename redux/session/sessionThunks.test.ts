@@ -1,11 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
+import { pick } from 'es-toolkit';
 
 import { launchStore, startTestApp } from '@/dev/testing/startTestApp';
+import { readSession } from '@/lib/storage/sessionStorage';
 import { getUserDirectory, getUserKeyPrefix } from '@/lib/storage/userData';
 import { studshelfApi } from '@/redux/api/generated/studshelfApi';
 import { selectUser } from '@/redux/slices/sessionSlice';
 
-import { signOut, startSession } from './sessionThunks';
+import { endSession, signOut, startSession } from './sessionThunks';
 
 async function startAppWithUserData() {
   const app = await startTestApp({ isSignedIn: true });
@@ -47,6 +49,15 @@ describe('at launch', () => {
     });
 
     expect(await services.tokenStorage.getToken()).toBeNull();
+  });
+
+  it('keeps the session when the stored preferences are corrupt', async () => {
+    const { store, account } = await startTestApp({
+      isSignedIn: true,
+      prepare: ({ services }) => services.keyValueStorage.setItem('preferences', '{"appea'),
+    });
+
+    expect(selectUser(store.getState())).toEqual(account.user);
   });
 
   it('takes in a display name that was changed elsewhere', async () => {
@@ -123,5 +134,55 @@ describe('signOut', () => {
       await services.keyValueStorage.getAllKeys(),
     );
     expect(JSON.stringify(entries)).not.toContain(account.user.id);
+  });
+});
+
+describe('an interrupted sign-out', () => {
+  async function interruptSignOut() {
+    const app = await startAppWithUserData();
+    jest.spyOn(app.services.tokenStorage, 'deleteToken').mockRejectedValueOnce(new Error('killed'));
+    await app.store.dispatch(signOut());
+    return app;
+  }
+
+  it('is completed at the next launch', async () => {
+    const { services, getStoredData } = await interruptSignOut();
+
+    await launchStore(services);
+
+    expect(await getStoredData()).toEqual({ value: null, hasFile: false });
+  });
+
+  it('does not end the next session of the same user', async () => {
+    const { services, store, account, setOnline } = await interruptSignOut();
+    setOnline(false);
+    await store.dispatch(startSession(account));
+
+    const restartedStore = await launchStore(services);
+
+    expect(selectUser(restartedStore.getState())).toEqual(account.user);
+  });
+});
+
+describe('startSession', () => {
+  it('waits for the erasure of the previous session', async () => {
+    const { server, services, store } = await startAppWithUserData();
+    const nextAccount = server.createAccount();
+
+    await Promise.all([store.dispatch(signOut()), store.dispatch(startSession(nextAccount))]);
+
+    expect(await readSession(services)).toEqual(pick(nextAccount, ['user', 'token']));
+  });
+
+  it("never stores a user with another user's token", async () => {
+    const { server, services, store } = await startTestApp({ isSignedIn: true });
+    const keychainError = new Error('keychain unavailable');
+    jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValueOnce(keychainError);
+    jest.spyOn(services.tokenStorage, 'setToken').mockRejectedValueOnce(keychainError);
+    await store.dispatch(endSession('expired'));
+
+    await expect(store.dispatch(startSession(server.createAccount()))).rejects.toThrow();
+
+    expect(await readSession(services)).toBeNull();
   });
 });

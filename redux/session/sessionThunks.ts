@@ -1,5 +1,9 @@
-import { deleteSession, writeSession, type Session } from '@/lib/storage/sessionStorage';
-import { eraseUserData, getUserKeyPrefix } from '@/lib/storage/userData';
+import {
+  deleteSession,
+  readSession,
+  writeSession,
+  type Session,
+} from '@/lib/storage/sessionStorage';
 import {
   selectUserId,
   sessionEnded,
@@ -8,28 +12,44 @@ import {
 } from '@/redux/slices/sessionSlice';
 import type { AppThunk } from '@/redux/types';
 
-export function startSession(session: Session): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    await writeSession(services, session);
-    dispatch(sessionStarted(session));
-  };
+import { eraseSession, resumeErasure } from './eraseSession';
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, extra) =>
+    extra.sessionLock.runExclusive(async () => {
+      await resumeErasure(extra);
+      const session = await readSession(extra.services);
+      if (session) {
+        dispatch(sessionStarted(session));
+      }
+    });
 }
 
-/** An expired session keeps the user's data, so that pending changes go out after sign-in. */
+export function startSession(session: Session): AppThunk<Promise<void>> {
+  return (dispatch, _getState, extra) =>
+    extra.sessionLock.runExclusive(async () => {
+      await resumeErasure(extra);
+      await writeSession(extra.services, session);
+      dispatch(sessionStarted(session));
+    });
+}
+
+/**
+ * Never rejects. An expired session keeps the user's data, so that pending changes go out after
+ * the next sign-in.
+ */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, responseCache }) => {
+  return async (dispatch, getState, extra) => {
     const userId = selectUserId(getState());
     if (userId === null) {
       return;
     }
     dispatch(sessionEnded({ userId, reason }));
-    await deleteSession(services);
-    if (reason !== 'expired') {
-      await responseCache.removeResponses(
-        (key, pool) => pool === 'ownedSets' || key.startsWith(getUserKeyPrefix(userId)),
-      );
-      await eraseUserData(services, userId);
-    }
+    await extra.sessionLock
+      .runExclusive(() =>
+        reason === 'expired' ? deleteSession(extra.services) : eraseSession(extra, userId),
+      )
+      .catch(extra.services.crashReporter.reportError);
   };
 }
 

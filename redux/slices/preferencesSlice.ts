@@ -6,6 +6,7 @@ const initialState: Preferences = {
   appearance: 'system',
   hasSeenWelcome: false,
   chosenCurrency: null,
+  isCurrencyPending: false,
   deviceCurrency: null,
 };
 

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { setUpRealServer } from '@/dev/testing/sync/setUpRealServer';
 import { buildPhotoChanges } from '@/dev/testing/sync/startSyncDevice';
 import { selectRecordErrorCode, selectUnsyncedCount } from '@/redux/selectors/syncStatus';
@@ -166,9 +168,9 @@ describe('a failed upload', () => {
     ]);
   });
 
-  it('keeps the local file when a proxy answers 404', async () => {
+  it.each([200, 404])('keeps the local file when a proxy answers %i', async (status) => {
     const { phone, addPhoto } = await startWithSharedCopy();
-    phone.transport.setFault({ status: 404 }, 'POST /media');
+    phone.transport.setFault({ status }, 'POST /media');
 
     await addPhoto(phone);
 
@@ -195,5 +197,36 @@ describe('a failed upload', () => {
     await phone.reconnect();
 
     expect(phone.select(selectRecordErrorCode, 'copy', copy.id)).toBe('file_missing');
+  });
+});
+
+describe('21 photos that two devices added offline', () => {
+  async function addPhotosOnBothDevices() {
+    const context = await startWithSharedCopy();
+    const { phone, tablet, copy, addPhoto } = context;
+    tablet.goOffline();
+    const surplusPhotoId = await addPhoto(tablet);
+    const addedFiles = range(20).flatMap(() => phone.pickPhoto().fileChanges[0].addedFiles);
+    await phone.dispatch(saveCopies([copy], { fileChanges: buildPhotoChanges({ addedFiles }) }));
+    await phone.synchronize();
+    await tablet.reconnect();
+    return { ...context, surplusPhotoId, firstPhotoId: addedFiles[0].id };
+  }
+
+  it('leave the last one on its device, failed with the reason', async () => {
+    const { tablet, copy } = await addPhotosOnBothDevices();
+
+    expect(tablet.listPhotoIds('copy', copy.id)).toHaveLength(21);
+    expect(tablet.select(selectRecordErrorCode, 'copy', copy.id)).toBe('file_limit_reached');
+  });
+
+  it('let the last one through after another is removed', async () => {
+    const { tablet, http, copy, surplusPhotoId, firstPhotoId } = await addPhotosOnBothDevices();
+    const fileChanges = buildPhotoChanges({ removedIds: [firstPhotoId] });
+
+    await tablet.dispatch(saveCopies([copy], { fileChanges }));
+    await tablet.dispatch(retryFailedChanges(copy.id));
+
+    expect((await http.get(`/media/${surplusPhotoId}`)).status).toBe(200);
   });
 });

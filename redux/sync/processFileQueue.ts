@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { toApiError } from '@/lib/apiError';
 import { getMediaSource } from '@/lib/getMediaSource';
 import { uploadFile } from '@/lib/uploadFile';
-import type { MediaFile } from '@/redux/api/generated/studshelfApi';
+import type { MediaFile, UploadResponse } from '@/redux/api/generated/studshelfApi';
 import { selectToken } from '@/redux/slices/sessionSlice';
 import { activeUploadChanged } from '@/redux/slices/syncSlice';
 import type { RootState } from '@/redux/types';
@@ -59,13 +59,17 @@ async function uploadQueuedFile(
   };
   setProgress(0);
   try {
-    await uploadFile(session.httpClient, fileUploader, {
+    const { storageKey } = await uploadFile<UploadResponse>(session.httpClient, fileUploader, {
       path: '/media',
       fileUri: fileStorage.getFileUri(path),
       mimeType,
       fields: { id, ownerType, ownerId, mediaRole },
       onProgress: setProgress,
     });
+    // A proxy can answer 200 with its own page, and the local file is the only copy.
+    if (storageKey !== id) {
+      throw new Error(`the response to the upload of file ${id} lacks its storageKey`);
+    }
   } finally {
     setProgress(null);
   }

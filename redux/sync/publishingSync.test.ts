@@ -67,3 +67,13 @@ describe('publishing', () => {
     expect(phone.select(selectMocById, moc.id)?.isVisibilityPending).toBeUndefined();
   });
 });
+
+it('keeps a published MOC, without its photos, that a restore from backup has lost', async () => {
+  const { phone, moc } = await startWithPublishedMoc();
+  await server.restoreEmptyBackup();
+
+  await phone.synchronize();
+
+  expect(phone.select(selectMocById, moc.id)).toMatchObject({ title: moc.title, photos: [] });
+  expect(phone.select(selectRecordErrorCode, 'moc', moc.id)).toBe('photo_required');
+});

@@ -59,6 +59,10 @@ function resolveOutcome<T extends RecordType>(
   if (errorCode === 'photo_required' && hasPendingPhoto(state, entry.record.id)) {
     return null;
   }
+  if (errorCode === 'photo_required' && !isTombstone(entry.record)) {
+    // After a restore from backup, the record can list photos that the server has lost.
+    return { record: { ...entry.record, photos: [] }, status: 'failed', errorCode };
+  }
   return { record: entry.record, status: 'failed', errorCode };
 }
 

@@ -26,7 +26,10 @@ export async function saveWithAddedFiles<Result>(
   save: () => Promise<Result>,
 ): Promise<Result> {
   const { fileStorage } = session.services;
-  const addedFiles = fileChanges.flatMap((changes) => changes.addedFiles);
+  // A repeated save must not delete the only copy of a file that the first one queued.
+  const addedFiles = fileChanges
+    .flatMap((changes) => changes.addedFiles)
+    .filter(({ id }) => !session.getState().fileOperations[id]);
   try {
     for (const file of addedFiles) {
       await fileStorage.importFile(file.uri, getFilePath(session, file));

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { createConnection } from 'mysql2/promise';
-
 import { setUpRealServer } from '@/dev/testing/sync/setUpRealServer';
 import {
   selectCopies,
@@ -199,11 +197,7 @@ describe('faults', () => {
 
   it('sends its records again after the server is restored from an older backup', async () => {
     const { phone, http, copy } = await startWithSharedCopy();
-    const connection = await createConnection(server.getDatabaseUrl());
-    await connection.query('DELETE FROM copies');
-    await connection.query('DELETE FROM sync_records');
-    await connection.end();
-    await server.runCommand('db', 'reset-sync-epoch');
+    await server.restoreEmptyBackup();
 
     await phone.synchronize();
 

@@ -1,6 +1,7 @@
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 
 import { buildItem } from '@/dev/testing/buildItem';
+import { interruptNextWrite } from '@/dev/testing/memoryKeyValueStorage';
 import { launchStore, startTestApp } from '@/dev/testing/startTestApp';
 import { selectCopies, selectMocs } from '@/redux/selectors/records';
 import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
@@ -91,6 +92,39 @@ it.each(['', 'x'])('stores a MOC above 2 MB, with emoji offset by "%s"', async (
   const restartedStore = await restartApp(services);
 
   expect(selectMocs(restartedStore.getState())[0].description === description).toBe(true);
+});
+
+describe('a MOC that is stored in segments', () => {
+  async function startWithLargeMoc() {
+    const app = await startTestApp({ isSignedIn: true });
+    app.setOnline(false);
+    const description = 'a'.repeat(1_000_000);
+    const moc = await app.store.dispatch(saveMoc({ title: 'Crane', description }));
+    return { ...app, moc, storage: app.services.keyValueStorage };
+  }
+
+  it('stays whole when the app is killed during the next save', async () => {
+    const { store, services, storage, moc } = await startWithLargeMoc();
+    const interruption = interruptNextWrite(storage);
+    void store.dispatch(saveMoc({ ...moc, description: 'b'.repeat(900_000) }));
+    await interruption;
+
+    const restartedStore = await restartApp(services);
+
+    expect(isEqual(selectMocs(restartedStore.getState()), [moc])).toBe(true);
+  });
+
+  it('leaves no replaced segment after the next launch', async () => {
+    const { store, services, storage, moc } = await startWithLargeMoc();
+    const listMocKeys = async () =>
+      (await storage.getAllKeys()).filter((key) => key.includes(moc.id));
+    const { length: expectedKeyCount } = await listMocKeys();
+    await store.dispatch(saveMoc({ ...moc, title: 'Dockside Crane' }));
+
+    await restartApp(services);
+
+    expect(await listMocKeys()).toHaveLength(expectedKeyCount);
+  });
 });
 
 it('runs only the migrations after the stored schema version, in order', () => {

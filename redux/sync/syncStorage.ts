@@ -1,11 +1,8 @@
-import { chunk } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 
+import { STORAGE_BATCH_SIZE } from '@/lib/storage/storageLimits';
 import { getUserKeyPrefix } from '@/lib/storage/userData';
-import {
-  readVersionedValues,
-  STORAGE_BATCH_SIZE,
-  writeVersionedValues,
-} from '@/lib/storage/versionedValues';
+import { readVersionedValues, writeVersionedValues } from '@/lib/storage/versionedValues';
 import { INITIAL_METADATA } from '@/redux/slices/syncSlice';
 import type { RecordType } from '@/types/records';
 import type { ChangeSet, FileOperation, RecordEntry, SyncMetadata } from '@/types/sync';
@@ -13,7 +10,7 @@ import { isTombstone } from '@/utils/tombstones';
 
 import { RECORD_DEFINITIONS, RECORD_TYPES } from './recordDefinitions';
 import { migrateValue, SCHEMA_VERSION } from './storageMigrations';
-import { assertSessionIsActive, type SyncSession } from './syncSession';
+import { assertSessionIsActive, isSessionActive, type SyncSession } from './syncSession';
 
 export type ProgressListener = (savedCount: number, totalCount: number) => void;
 
@@ -93,42 +90,50 @@ function listWrites(session: SyncSession, changes: ChangeSet): StorageWrite[] {
   ];
 }
 
-async function writeBatch(session: SyncSession, writes: StorageWrite[]): Promise<void> {
-  // After sign-out, a write would put back data that has just been erased.
-  assertSessionIsActive(session);
-  const { keyValueStorage } = session.services;
-  const insertions = writes.filter(({ value }) => value !== null);
-  const removedKeys = writes.filter(({ value }) => value === null).map(({ key }) => key);
+async function writeBatch({ services }: SyncSession, writes: StorageWrite[]): Promise<void> {
+  const [removals, insertions] = partition(writes, ({ value }) => value === null);
   if (insertions.length > 0) {
     await writeVersionedValues(
-      keyValueStorage,
+      services.keyValueStorage,
       insertions.map(({ key, value }) => [key, { schemaVersion: SCHEMA_VERSION, value }]),
+      services.uuidGenerator.generateUuid(),
     );
   }
-  if (removedKeys.length > 0) {
-    await keyValueStorage.multiRemove(removedKeys);
+  if (removals.length > 0) {
+    await services.keyValueStorage.multiRemove(removals.map(({ key }) => key));
   }
 }
 
-/** Writes `changes` in batches. If one fails, the earlier ones are reverted. */
+/** New keys are removed first, because on full storage only that can succeed. */
+async function revertWrites(session: SyncSession, writes: StorageWrite[]): Promise<void> {
+  const reversals = writes.map((write) => ({ ...write, value: write.previousValue }));
+  const [removals, restorations] = partition(reversals, ({ value }) => value === null);
+  await writeBatch(session, removals);
+  if (isSessionActive(session)) {
+    await writeBatch(session, restorations);
+  }
+}
+
+/** Writes `changes` in batches. If one fails, it and the earlier ones are reverted. */
 export async function writeStoredChanges(
   session: SyncSession,
   changes: ChangeSet,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const writes = listWrites(session, changes);
-  let writtenCount = 0;
+  let startedCount = 0;
   try {
     for (const batch of chunk(writes, STORAGE_BATCH_SIZE)) {
+      // After sign-out, a write would put back data that has just been erased.
+      assertSessionIsActive(session);
+      startedCount += batch.length;
       await writeBatch(session, batch);
-      writtenCount += batch.length;
-      onProgress?.(writtenCount, writes.length);
+      onProgress?.(startedCount, writes.length);
     }
   } catch (error) {
-    const reversals = writes
-      .slice(0, writtenCount)
-      .map((write) => ({ ...write, value: write.previousValue }));
-    await writeBatch(session, reversals);
+    await revertWrites(session, writes.slice(0, startedCount)).catch(
+      session.services.crashReporter.reportError,
+    );
     throw error;
   }
 }

@@ -1,17 +1,10 @@
 import { ListRow } from '@/components/cards/ListRow';
-import { useToast } from '@/components/feedback/ToastProvider';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useDisplayCurrency } from '@/hooks/useDisplayCurrency';
-import { useSession } from '@/hooks/useSession';
-import { getErrorMessage } from '@/lib/getErrorMessage';
-import {
-  useListCurrenciesQuery,
-  useUpdateCurrentUserMutation,
-  type DisplayCurrency,
-} from '@/redux/api/generated/studshelfApi';
-import { preferencesChanged } from '@/redux/slices/preferencesSlice';
+import { useListCurrenciesQuery, type DisplayCurrency } from '@/redux/api/generated/studshelfApi';
+import { chooseCurrency } from '@/redux/preferences/currencyThunks';
 
 const CURRENCY_NAMES: Record<DisplayCurrency, string> = {
   USD: 'US dollar',
@@ -30,12 +23,9 @@ const CURRENCY_NAMES: Record<DisplayCurrency, string> = {
 
 export function CurrencyRow() {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
   const sheet = useDisclosure();
-  const { isSignedIn } = useSession();
   const displayCurrency = useDisplayCurrency();
   const { data: currencyList, isError, refetch } = useListCurrenciesQuery();
-  const [updateCurrentUser] = useUpdateCurrentUserMutation();
 
   const options = (currencyList?.displayCurrencies ?? [displayCurrency]).map((code) => ({
     value: code,
@@ -49,17 +39,6 @@ export function CurrencyRow() {
     sheet.open();
   }
 
-  async function changeCurrency(currency: DisplayCurrency) {
-    try {
-      if (isSignedIn) {
-        await updateCurrentUser({ updateUserRequest: { displayCurrency: currency } }).unwrap();
-      }
-      dispatch(preferencesChanged({ chosenCurrency: currency }));
-    } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
-    }
-  }
-
   return (
     <>
       <ListRow icon="cash-outline" title="Currency" value={displayCurrency} onPress={openSheet} />
@@ -71,7 +50,7 @@ export function CurrencyRow() {
         icon="cash-outline"
         options={options}
         value={displayCurrency}
-        onChange={changeCurrency}
+        onChange={(currency) => dispatch(chooseCurrency(currency))}
       />
     </>
   );

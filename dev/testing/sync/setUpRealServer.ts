@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { create } from 'axios';
+import { createConnection } from 'mysql2/promise';
 
 import { runServerCommand } from '@/dev/processes/apiServer';
 import { startTestApiServer } from '@/dev/processes/startTestApiServer';
@@ -48,9 +49,16 @@ export function setUpRealServer() {
 
   return {
     signUp,
-    runCommand: (...commandArguments: string[]) =>
-      runServerCommand(server.environment, ...commandArguments),
-    getDatabaseUrl: () => server.environment.DATABASE_URL,
+
+    /** Has the effect of restoring a backup that has the accounts, and no record or file. */
+    async restoreEmptyBackup() {
+      const connection = await createConnection(server.environment.DATABASE_URL);
+      for (const tableName of ['media_files', 'copies', 'mocs', 'sync_records']) {
+        await connection.query('DELETE FROM ??', [tableName]);
+      }
+      await connection.end();
+      await runServerCommand(server.environment, 'db', 'reset-sync-epoch');
+    },
 
     /** A new user, signed in on two devices. */
     async startDevices() {
