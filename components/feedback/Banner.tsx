@@ -5,6 +5,8 @@ import { AppText } from '@/components/primitives/AppText';
 import { Icon, type IconName } from '@/components/primitives/Icon';
 import { RADIUS, SIZE, SPACING, TONES, useTheme, type Tone } from '@/components/theme';
 
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
+
 interface BannerProps {
   title: string;
   message?: string;
@@ -23,6 +25,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { fill, border, text } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

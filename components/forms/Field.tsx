@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useVoiceOverAnnouncement } from '@/components/feedback/useVoiceOverAnnouncement';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
@@ -17,6 +18,7 @@ export interface FieldProps {
 
 /** A label above any input, with its error or hint below. */
 export function Field({ label, detail, hint, error, flex, children }: FieldProps) {
+  useVoiceOverAnnouncement(error);
   return (
     <Column gap="sm" flex={flex}>
       <Row justify="space-between" isWrapping>

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/layout/Column';
+import { Introduction } from '@/components/layout/Introduction';
 import { Row } from '@/components/layout/Row';
-import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
 import type { IconName } from '@/components/primitives/Icon';
-import { IconTile } from '@/components/primitives/IconTile';
 import { SPACING } from '@/components/theme';
 
 import { SheetModal } from './SheetModal';
@@ -46,15 +44,12 @@ export function ConfirmationSheet({
   return (
     <SheetModal label={title} onClose={onClose}>
       <SheetScrollView>
-        <Column align="center" style={styles.prompt}>
-          <IconTile icon={icon} tone={isDestructive ? 'danger' : 'selected'} size={60} isRound />
-          <AppText role="heading" variant="title2" align="center">
-            {title}
-          </AppText>
-          <AppText variant="bodyLarge" color="textSecondary" align="center">
-            {message}
-          </AppText>
-        </Column>
+        <Introduction
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'selected'}
+          title={title}
+          message={message}
+        />
         {children}
       </SheetScrollView>
       <Row align="stretch" style={styles.buttons}>
@@ -72,6 +67,5 @@ export function ConfirmationSheet({
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingTop: SPACING.sm },
-  buttons: { paddingHorizontal: SPACING.sheet, paddingTop: SPACING.xl },
+  buttons: { paddingHorizontal: SPACING.sheet, paddingTop: SPACING.lg },
 });

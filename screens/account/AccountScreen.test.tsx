@@ -64,6 +64,19 @@ it('warns before signing out with a pending change', async () => {
   expect(await screen.findByText("1 change hasn't synced")).toBeOnTheScreen();
 });
 
+it('warns before signing out when the stored records cannot be read', async () => {
+  await renderScreen(<AccountScreen />, {
+    isSignedIn: true,
+    prepare({ services }) {
+      services.keyValueStorage.getAllKeys = () => Promise.reject(new Error('read failed'));
+    },
+  });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Some changes may not have synced')).toBeOnTheScreen();
+});
+
 it('keeps the session when the account cannot be deleted', async () => {
   const { store, setOnline } = await renderScreen(<AccountScreen />, { isSignedIn: true });
   await setOnline(false);

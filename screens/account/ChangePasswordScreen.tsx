@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { FormLayout } from '@/components/layout/FormLayout';
+import { Introduction } from '@/components/layout/Introduction';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/primitives/Button';
 import { DiscardChangesSheet } from '@/components/sheets/DiscardChangesSheet';
@@ -13,8 +14,8 @@ import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useChangePasswordMutation } from '@/redux/api/generated/studshelfApi';
 import { getTextFieldProps } from '@/utils/formValidation';
 
-import { existingPasswordSchema, NEW_PASSWORD_HINT, newPasswordSchema } from './accountSchemas';
-import { FormIntroduction } from './FormIntroduction';
+import { existingPasswordSchema, newPasswordSchema } from './accountSchemas';
+import { NewPasswordField } from './NewPasswordField';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useRequestForm } from './useRequestForm';
 
@@ -45,7 +46,7 @@ export function ChangePasswordScreen() {
       header={<ScreenHeader title="Password" />}
       footer={<Button label="Change password" isLoading={form.isSubmitting} onPress={submitForm} />}
     >
-      <FormIntroduction
+      <Introduction
         icon="lock-closed-outline"
         title="Choose a new password"
         message="You stay signed in here. Your other phones will ask you to sign in again."
@@ -58,13 +59,9 @@ export function ChangePasswordScreen() {
         submitBehavior="submit"
         onSubmitEditing={() => newPasswordRef.current?.focus()}
       />
-      <PasswordField
+      <NewPasswordField
         {...getTextFieldProps(form, 'newPassword')}
         ref={newPasswordRef}
-        label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={submitForm}
       />
       <RequestErrorBanner errorCode={errorCode} />

@@ -3,9 +3,9 @@ import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { useToast } from '@/components/feedback/ToastProvider';
-import { PasswordField } from '@/components/forms/PasswordField';
 import { TextField } from '@/components/forms/TextField';
 import { FormLayout } from '@/components/layout/FormLayout';
+import { Introduction } from '@/components/layout/Introduction';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/primitives/Button';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -14,8 +14,8 @@ import { useConfirmPasswordResetMutation } from '@/redux/api/generated/studshelf
 import { startSession } from '@/redux/session/sessionThunks';
 import { getTextFieldProps } from '@/utils/formValidation';
 
-import { NEW_PASSWORD_HINT, newPasswordSchema, resetCodeSchema } from './accountSchemas';
-import { FormIntroduction } from './FormIntroduction';
+import { newPasswordSchema, resetCodeSchema } from './accountSchemas';
+import { NewPasswordField } from './NewPasswordField';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import type { ResetRequest } from './ResetEmailStep';
 import { useRequestForm } from './useRequestForm';
@@ -46,7 +46,7 @@ export function NewPasswordStep({ email, isCodeSent, onBack }: ResetRequest & { 
         <Button label="Save and sign in" isLoading={form.isSubmitting} onPress={submitForm} />
       }
     >
-      <FormIntroduction
+      <Introduction
         icon="mail-open-outline"
         title={isCodeSent ? 'Check your email' : 'Enter your code'}
         message={
@@ -66,13 +66,9 @@ export function NewPasswordStep({ email, isCodeSent, onBack }: ResetRequest & { 
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
-      <PasswordField
+      <NewPasswordField
         {...getTextFieldProps(form, 'newPassword')}
         ref={passwordRef}
-        label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={submitForm}
       />
       <RequestErrorBanner errorCode={errorCode} />

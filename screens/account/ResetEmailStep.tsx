@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FormLayout } from '@/components/layout/FormLayout';
+import { Introduction } from '@/components/layout/Introduction';
 import { Row } from '@/components/layout/Row';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/primitives/Button';
@@ -10,7 +11,6 @@ import { getTextFieldProps } from '@/utils/formValidation';
 
 import { emailSchema } from './accountSchemas';
 import { EmailField } from './EmailField';
-import { FormIntroduction } from './FormIntroduction';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { useOpenServerPage } from './useOpenServerPage';
 import { useRequestForm } from './useRequestForm';
@@ -53,7 +53,7 @@ export function ResetEmailStep({ initialEmail, onContinue }: ResetEmailStepProps
       header={<ScreenHeader title="Reset password" />}
       footer={<Button label="Send code" isLoading={form.isSubmitting} onPress={submitForm} />}
     >
-      <FormIntroduction
+      <Introduction
         icon="key-outline"
         title="Forgotten your password?"
         message="Enter your account's email and we'll send you a code to choose a new one."

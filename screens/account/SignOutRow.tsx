@@ -4,12 +4,12 @@ import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { selectUnsyncedCount } from '@/redux/selectors/syncStatus';
+import { selectRecordsStatus, selectUnsyncedCount } from '@/redux/selectors/syncStatus';
 import { signOut } from '@/redux/session/sessionThunks';
 import { formatCount } from '@/utils/numbers';
 
-function getConfirmationProps(unsyncedCount: number) {
-  if (unsyncedCount === 0) {
+function getConfirmationProps(unsyncedCount: number, areRecordsUnreadable: boolean) {
+  if (unsyncedCount === 0 && !areRecordsUnreadable) {
     return {
       icon: 'log-out-outline',
       title: 'Sign out?',
@@ -19,7 +19,9 @@ function getConfirmationProps(unsyncedCount: number) {
   }
   return {
     icon: 'warning-outline',
-    title: `${formatCount(unsyncedCount, "change hasn't", "changes haven't")} synced`,
+    title: areRecordsUnreadable
+      ? 'Some changes may not have synced'
+      : `${formatCount(unsyncedCount, "change hasn't", "changes haven't")} synced`,
     message: "If you sign out now, you lose what hasn't synced. Connect and sync first to keep it.",
     confirmLabel: 'Sign out anyway',
     isDestructive: true,
@@ -31,6 +33,7 @@ export function SignOutRow() {
   const showToast = useToast();
   const sheet = useDisclosure();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const areRecordsUnreadable = useAppSelector(selectRecordsStatus) === 'failed';
 
   async function confirmSignOut() {
     sheet.close();
@@ -42,7 +45,7 @@ export function SignOutRow() {
     <>
       <ListRow icon="log-out-outline" title="Sign out" hasChevron={false} onPress={sheet.open} />
       <ConfirmationSheet
-        {...getConfirmationProps(unsyncedCount)}
+        {...getConfirmationProps(unsyncedCount, areRecordsUnreadable)}
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         onConfirm={confirmSignOut}

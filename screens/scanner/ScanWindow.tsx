@@ -75,7 +75,8 @@ export function ScanWindow({ size, isScanning, children }: ScanWindowProps) {
         </Svg>
         {/* The top fade keeps the header's text legible over a white box. */}
         <LinearGradient
-          colors={[colors.cameraBackground, transparentBackground]}
+          colors={[colors.cameraBackground, `${colors.cameraBackground}55`, transparentBackground]}
+          locations={[0, 0.85, 1]}
           style={[styles.fade, { top: 0, height: marginY }]}
         />
         <LinearGradient

@@ -66,6 +66,15 @@ describe('a scan', () => {
     expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
   });
 
+  it("matches Android's raw text rather than its display value", async () => {
+    await renderScanner();
+    const camera = await screen.findByTestId('camera');
+
+    await act(() => camera.props.onBarcodeScanned({ raw: '6472866', data: '647-2866' }));
+
+    expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
+  });
+
   it('signals once for repeated reads', async () => {
     const { services } = await renderScanner();
     services.clock.getCurrentTime = () => 0;

@@ -29,8 +29,9 @@ export function useScanHandler() {
   const [acceptRead] = useState(createRepeatReadFilter);
 
   return useCallback(
-    async ({ data }: BarcodeScanningResult) => {
-      const text = data.trim();
+    async ({ raw, data }: BarcodeScanningResult) => {
+      // On Android `data` is a display value, which may differ from the encoded text in `raw`.
+      const text = (raw ?? data).trim();
       if (text === '' || !acceptRead(text, clock.getCurrentTime())) {
         return;
       }

@@ -4,18 +4,20 @@ import { Column } from '@/components/layout/Column';
 import { AppText } from '@/components/primitives/AppText';
 import type { IconName } from '@/components/primitives/Icon';
 import { IconTile } from '@/components/primitives/IconTile';
-import { SPACING } from '@/components/theme';
+import { SPACING, type Tone } from '@/components/theme';
 
-interface FormIntroductionProps {
+interface IntroductionProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   message: string;
 }
 
-export function FormIntroduction({ icon, title, message }: FormIntroductionProps) {
+/** The centered opening of a form or a confirmation. */
+export function Introduction({ icon, tone, title, message }: IntroductionProps) {
   return (
     <Column align="center" style={styles.introduction}>
-      <IconTile icon={icon} size={64} isRound />
+      <IconTile icon={icon} tone={tone} size={64} isRound />
       <AppText role="heading" variant="title2" align="center">
         {title}
       </AppText>
@@ -26,4 +28,4 @@ export function FormIntroduction({ icon, title, message }: FormIntroductionProps
   );
 }
 
-const styles = StyleSheet.create({ introduction: { padding: SPACING.lg } });
+const styles = StyleSheet.create({ introduction: { paddingVertical: SPACING.sm } });
