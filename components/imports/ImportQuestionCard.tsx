@@ -52,6 +52,11 @@ const QUESTION_TEXTS: Record<ImportQuestion['field'], QuestionText> = {
     explanation: 'In shop files they are usually asking prices.',
     optionLabels: { asking: 'No, leave them out', paid: 'Yes, I paid these' },
   },
+  numbering: {
+    title: 'Whose colour numbers are these?',
+    explanation: 'Each site numbers its colours differently: red is 4 or 5.',
+    optionLabels: { rebrickable: 'Rebrickable (red is 4)', bricklink: 'BrickLink (red is 5)' },
+  },
 };
 
 export function ImportQuestionCard({ question, onAnswer }: ImportQuestionCardProps) {

@@ -4,6 +4,7 @@ import type { ParseResult } from './parseResult';
 export type DecimalSeparator = '.' | ',';
 
 const MAX_NUMBER_LENGTH = 40;
+const PLAIN_INTEGER = /^\d{1,15}$/;
 
 const PATTERN_BY_SEPARATOR: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[, '’]\d{3})+)(?:\.(\d*))?$/,
@@ -18,12 +19,14 @@ export function parseDecimal(
   text: string,
   decimalSeparator: DecimalSeparator | null,
 ): ParseResult<string> {
+  const preferredValue = decimalSeparator && readWithSeparator(text, decimalSeparator);
+  if (preferredValue) {
+    return { status: 'parsed', value: preferredValue };
+  }
   const pointValue = readWithSeparator(text, '.');
   const commaValue = readWithSeparator(text, ',');
   if (pointValue !== null && commaValue !== null && pointValue !== commaValue) {
-    return decimalSeparator === null
-      ? { status: 'ambiguous' }
-      : { status: 'parsed', value: decimalSeparator === '.' ? pointValue : commaValue };
+    return { status: 'ambiguous' };
   }
   const value = pointValue ?? commaValue;
   return value === null ? { status: 'invalid' } : { status: 'parsed', value };
@@ -31,6 +34,9 @@ export function parseDecimal(
 
 /** Parses a count. "1,234" and "1.234" give 1234, "12.0" gives 12, and "1.5" gives null. */
 export function parseWholeNumber(text: string): number | null {
+  if (PLAIN_INTEGER.test(text)) {
+    return Number(text);
+  }
   const readings = [readWithSeparator(text, '.'), readWithSeparator(text, ',')]
     .filter((reading) => reading !== null)
     .map(Number)

@@ -18,8 +18,13 @@ export type ColumnIndexes<Column extends string> = Partial<Record<Column, number
 /** How many lines of titles and export details can precede the header. */
 export const MAX_HEADER_SEARCH_LINES = 50;
 
+const ASCII_ALPHANUMERIC = /^[A-Za-z\d]*$/;
+
 /** Removes case, accents, spaces and punctuation: "Sold at" and "SOLD_AT" both give "soldat". */
 export function normalizeKeyword(text: string): string {
+  if (ASCII_ALPHANUMERIC.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()

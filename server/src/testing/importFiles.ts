@@ -40,6 +40,7 @@ export const IMPORT_CATALOG: TestCatalogOverrides = {
 72,BL,85,"[""Dark Bluish Gray""]",True,True
 84,BL,150,"[""Medium Nougat""]",True,True
 0,LD,256,"[""Rubber_Black""]",False,True
+19,LE,5,"[""Brick yellow""]",True,True
 `,
 };
 

@@ -10,7 +10,7 @@ import type { UserRow } from './tables';
 
 const MAX_PASSWORD_LENGTH = 128;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 const newPasswordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 const existingPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const displayNameSchema = z.string().trim().min(2).max(40);

@@ -31,5 +31,6 @@ export async function createImportPreview(
     }
     await yieldToEventLoop();
   }
-  return { ...summary, rows: request.target === 'parts' ? mergePartRows(rows) : rows, rowErrors };
+  const listedRows = request.target === 'parts' ? await mergePartRows(rows) : rows;
+  return { ...summary, rows: listedRows, rowErrors };
 }

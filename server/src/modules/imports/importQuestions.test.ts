@@ -45,6 +45,13 @@ describe.each([
     ],
   },
   {
+    field: 'numbering',
+    content: 'Item No,Color,Qty\n970c11,2,1',
+    defaultOption: 'rebrickable',
+    answer: 'bricklink',
+    expectedRows: [{ item: { number: '970c03' }, colorId: 19 }],
+  },
+  {
     field: 'priceBasis',
     content: 'Number,Qty,Paid\n10312,2,€100',
     defaultOption: 'per_item',

@@ -4,6 +4,7 @@ import { expect, it } from 'vitest';
 import { buildArchive, readFixture, uploadImportFile } from '../../testing/importFiles';
 import { startTestServer } from '../../testing/testServer';
 import {
+  MAX_CELL_COUNT,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROWS,
   MAX_INFLATED_WORKBOOK_BYTES,
@@ -34,6 +35,12 @@ it.each([
     `Number,Notes\n1,${'a'.repeat(MAX_ROW_LENGTH)}`,
     { cause: 'too_complex', lineNumber: '2' },
   ],
+  [
+    'a row of empty cells',
+    `Number,Notes\n1${','.repeat(MAX_ROW_LENGTH)}`,
+    { cause: 'too_complex', lineNumber: '2' },
+  ],
+  ['XML without items', '<INVENTORY><NOTE/></INVENTORY>', { cause: 'empty_file' }],
   ['a truncated archive', buildArchive({ a: 'b' }).slice(0, 40), { cause: 'damaged_file' }],
   ['truncated XML', readFixture('brickstore.bsx').subarray(0, 200), { cause: 'damaged_file' }],
   [
@@ -70,6 +77,25 @@ it('refuses a workbook that inflates beyond the limit', async () => {
   const workbook = buildArchive({ 'xl/workbook.xml': ' '.repeat(MAX_INFLATED_WORKBOOK_BYTES + 1) });
 
   expect(await uploadFile(workbook)).toMatchObject({ fields: { cause: 'too_complex' } });
+});
+
+it('refuses a workbook with a value in the last cell of a worksheet', async () => {
+  const workbook = buildArchive({
+    'xl/workbook.xml': '<workbook/>',
+    'xl/sheet.xml': '<row><c r="XFD1048576"><v>1</v></c></row>',
+  });
+
+  expect(await uploadFile(workbook)).toMatchObject({
+    message: expect.stringContaining('MAX_CELL_COUNT'),
+  });
+});
+
+it('refuses a CSV file of too many empty cells', async () => {
+  const emptyRows = `${','.repeat(1_000)}\n`.repeat(MAX_CELL_COUNT / 1_000);
+
+  expect(await uploadFile(`Number,Qty\n10312,1\n${emptyRows}`)).toMatchObject({
+    message: expect.stringContaining('MAX_CELL_COUNT'),
+  });
 });
 
 it('refuses a file above the size limit', async () => {

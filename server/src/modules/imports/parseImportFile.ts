@@ -14,7 +14,7 @@ import type { ImportAnswers, ImportPreview } from './schemas';
 const MAX_LISTED_COLUMN_COUNT = 200;
 
 export interface ParseRequest {
-  bytes: Uint8Array;
+  bytes: Uint8Array<ArrayBuffer>;
   target: ImportTarget;
   answers: ImportAnswers;
 }
@@ -32,6 +32,7 @@ export async function parseImportFile(request: ParseRequest): Promise<ParsedFile
   const context = createFileContext(table, questionLog);
   const { sourceRows, ignoredRowCount } = readSourceRows(table.rows, context, request.target);
   assertCopyCountWithinLimit(sourceRows);
+  const numbering = selectNumbering(sourceRows, context);
   return {
     summary: {
       format: table.layout.format,
@@ -41,9 +42,27 @@ export async function parseImportFile(request: ParseRequest): Promise<ParsedFile
       ignoredRowCount,
       maxCopyCount: MAX_COPIES_PER_USER,
     },
-    numbering: table.layout.numbering,
+    numbering,
     sourceRows,
   };
+}
+
+/** Color 5 is red on BrickLink and dark pink on Rebrickable, and a spreadsheet names neither. */
+function selectNumbering(sourceRows: SourceRow[], { layout, questionLog }: FileContext): Numbering {
+  const exampleRow =
+    layout.numbering === 'unspecified' &&
+    sourceRows.find(
+      ({ reference }) => reference.itemType === 'part' && /^\d+$/.test(reference.colorText),
+    );
+  if (!exampleRow) {
+    return layout.numbering;
+  }
+  return questionLog.ask({
+    field: 'numbering',
+    options: ['rebrickable', 'bricklink'],
+    defaultOption: 'rebrickable',
+    example: { lineNumber: exampleRow.lineNumber, text: exampleRow.reference.colorText },
+  });
 }
 
 function assertCopyCountWithinLimit(sourceRows: SourceRow[]): void {

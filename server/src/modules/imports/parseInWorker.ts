@@ -19,9 +19,13 @@ const workerPool = createWorkerPool<ParseRequest, SerializedFile | ParseFailure>
   { maxOldGenerationSizeMb: MAX_PARSE_HEAP_MEGABYTES },
 );
 
+/** Moves `request.bytes` to the worker, which leaves it empty for the caller. */
 export async function parseInWorker(request: ParseRequest): Promise<SerializedFile> {
   const result = await workerPool
-    .run(request, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) })
+    .run(request, {
+      signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+      transferList: [request.bytes.buffer],
+    })
     .catch(describeExhaustion);
   if (!('failureCause' in result)) {
     return result;

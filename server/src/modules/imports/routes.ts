@@ -1,4 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
+import type { TypedResponse } from 'hono';
 import { createMiddleware } from 'hono/factory';
 
 import type { Dependencies } from '../../dependencies';
@@ -10,7 +11,10 @@ import { createRouter, type Router } from '../../http/router';
 import { REQUIRED_AUTHENTICATION, requireUser } from '../auth/authentication';
 import { createImportPreview } from './createImportPreview';
 import { MAX_IMPORT_BYTES } from './limits';
-import { importPreviewSchema, importRequestSchema } from './schemas';
+import { importPreviewSchema, importRequestSchema, type ImportPreview } from './schemas';
+import { serializePreview } from './serializePreview';
+
+type PreviewResponse = Response & TypedResponse<ImportPreview, 200, 'json'>;
 
 const MULTIPART_OVERHEAD_BYTES = 4_096;
 
@@ -60,7 +64,12 @@ export function createImportRoutes(dependencies: Dependencies): Router {
         }
         const bytes = new Uint8Array(await file.arrayBuffer());
         const preview = await createImportPreview(dependencies, { bytes, target, answers });
-        return context.json(preview, 200);
+        const headers = { 'Content-Type': 'application/json' };
+        return context.newResponse(
+          await serializePreview(preview),
+          200,
+          headers,
+        ) as PreviewResponse;
       },
     );
   }

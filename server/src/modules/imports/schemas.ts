@@ -48,6 +48,7 @@ const importAnswersSchema = z
     newCondition: z.enum(['opened', 'sealed']),
     priceBasis: z.enum(['per_item', 'total']),
     listedPrice: z.enum(['asking', 'paid']),
+    numbering: z.enum(['rebrickable', 'bricklink']),
   })
   .partial();
 

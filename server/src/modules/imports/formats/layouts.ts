@@ -15,18 +15,27 @@ export interface Layout {
   isNewSealed?: boolean;
   priceBasis?: 'per_item' | 'total';
   decimalSeparator?: '.';
+  /** Marketplaces write 0 for a price that was never entered. */
+  isZeroPriceAbsent?: boolean;
 }
 
-// PRICE is a seller's asking price, and the cost field is what was paid for each piece.
-const MARKETPLACE_COLUMN_NAMES = {
-  number: ['item id'],
-  unitPrice: ['my cost', 'cost'],
-  purchasePrice: [],
-  listedPrice: ['price'],
-  wishlistQuantity: ['min qty'],
-  name: ['item name'],
-  comments: ['comments', 'description'],
-};
+const MARKETPLACE_LAYOUT = {
+  numbering: 'bricklink',
+  priceBasis: 'per_item',
+  decimalSeparator: '.',
+  isZeroPriceAbsent: true,
+  // PRICE is a seller's asking price, and the cost field is what was paid for each piece.
+  columnNames: {
+    number: ['item id'],
+    unitPrice: ['my cost', 'cost'],
+    purchasePrice: [],
+    listedPrice: ['price'],
+    wishlistQuantity: ['min qty'],
+    name: ['item name'],
+    comments: ['comments', 'description'],
+    isSpare: ['extra'],
+  },
+} as const;
 
 export const LAYOUTS = {
   studshelf: {
@@ -43,6 +52,13 @@ export const LAYOUTS = {
     // Figures owned in sets arrive with their sets.
     columnNames: { quantity: ['owned loose', 'qty owned loose'] },
   },
+  // Every row repeats the number of the set that the parts belong to.
+  bricksetInventory: {
+    format: 'spreadsheet',
+    numbering: 'unspecified',
+    itemType: 'part',
+    columnNames: { number: ['design id'], elementId: ['element id', 'part id'] },
+  },
   brickEconomy: {
     format: 'brickeconomy',
     numbering: 'unspecified',
@@ -52,19 +68,18 @@ export const LAYOUTS = {
   rebrickableSets: { format: 'rebrickable_sets', numbering: 'rebrickable' },
   rebrickableParts: { format: 'rebrickable_parts', numbering: 'rebrickable', itemType: 'part' },
   studio: { format: 'studio_parts', numbering: 'bricklink', itemType: 'part' },
-  brickLink: {
-    format: 'bricklink_xml',
+  brickLink: { format: 'bricklink_xml', ...MARKETPLACE_LAYOUT },
+  brickLinkInventory: {
+    format: 'spreadsheet',
     numbering: 'bricklink',
-    priceBasis: 'per_item',
-    decimalSeparator: '.',
-    columnNames: MARKETPLACE_COLUMN_NAMES,
+    columnNames: { isSpare: ['extra'] },
   },
-  brickStore: {
-    format: 'brickstore',
-    numbering: 'bricklink',
-    priceBasis: 'per_item',
-    decimalSeparator: '.',
-    columnNames: MARKETPLACE_COLUMN_NAMES,
+  brickStore: { format: 'brickstore', ...MARKETPLACE_LAYOUT },
+  leoCad: {
+    format: 'ldraw',
+    numbering: 'ldraw',
+    itemType: 'part',
+    columnNames: { colorId: ['color code'], colorName: ['color'] },
   },
   ldraw: { format: 'ldraw', numbering: 'ldraw', itemType: 'part' },
   spreadsheet: { format: 'spreadsheet', numbering: 'unspecified' },
@@ -85,6 +100,9 @@ export const LAYOUT_SIGNATURES: readonly { names: readonly string[]; layout: Lay
   { names: ['number', 'retail', 'paid', 'value'], layout: LAYOUTS.brickEconomy },
   { names: ['set number', 'includes spares'], layout: LAYOUTS.rebrickableSets },
   { names: ['set number', 'inventory ver'], layout: LAYOUTS.rebrickableSets },
+  { names: ['set number', 'design id'], layout: LAYOUTS.bricksetInventory },
+  { names: ['item no', 'match id'], layout: LAYOUTS.brickLinkInventory },
+  { names: ['part id', 'color', 'color code'], layout: LAYOUTS.leoCad },
   { names: ['bl item no'], layout: LAYOUTS.studio },
   { names: ['item id', 'item type id'], layout: LAYOUTS.brickStore },
   { names: ['item id', 'item type'], layout: LAYOUTS.brickLink },

@@ -1,9 +1,16 @@
 import { findCsvTable, UnclosedQuoteError } from '../../../files/findCsvTable';
 import type { Table, TableRow } from '../../../files/table';
 import { ImportFileError } from '../ImportFileError';
-import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
+import {
+  assertCellCountWithinLimit,
+  assertRowCountWithinLimit,
+  assertRowLengthWithinLimit,
+} from './assertWithinLimits';
 import { detectLayout, HEADER_PREDICATES } from './header';
 import type { SourceTable } from './sourceTable';
+
+const LINE = /([^\r\n]*)(?:\r\n?|\n|$)/g;
+const [COMMA, SEMICOLON, TAB] = Buffer.from(',;\t');
 
 /** Returns null when the text has no header with a number column. */
 export function readCsvSource(text: string): SourceTable | null {
@@ -11,13 +18,32 @@ export function readCsvSource(text: string): SourceTable | null {
     const table = findCsvTable(text, isHeader);
     if (table) {
       const headerCells = table.header.cells;
-      return { layout: detectLayout(headerCells), headerCells, rows: collectRows(table) };
+      return { layout: detectLayout(headerCells), headerCells, rows: collectCsvRows(text, table) };
     }
   }
   return null;
 }
 
-function collectRows(table: Table): TableRow[] {
+/** Measures the text before it is parsed, which takes seconds for millions of empty cells. */
+function assertCsvSizeWithinLimits(text: string): void {
+  let lineNumber = 0;
+  for (const [, line = ''] of text.matchAll(LINE)) {
+    lineNumber += 1;
+    assertRowLengthWithinLimit(line.length, lineNumber);
+  }
+  let delimiterCount = 0;
+  for (let offset = 0; offset < text.length; offset += 1) {
+    const charCode = text.charCodeAt(offset);
+    if (charCode === COMMA || charCode === SEMICOLON || charCode === TAB) {
+      delimiterCount += 1;
+    }
+  }
+  assertCellCountWithinLimit(delimiterCount);
+}
+
+/** `table` was found in `text`. */
+export function collectCsvRows(text: string, table: Table): TableRow[] {
+  assertCsvSizeWithinLimits(text);
   const rows: TableRow[] = [];
   try {
     table.forEachRow((row) => {

@@ -1,6 +1,6 @@
 import { ImportFileError } from '../ImportFileError';
 import { MAX_SUBMODEL_DEPTH } from '../limits';
-import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
+import { assertRowCountWithinLimit } from './assertWithinLimits';
 import { LAYOUTS } from './layouts';
 import type { SourceTable } from './sourceTable';
 

@@ -1,7 +1,7 @@
 import { createLineCounter } from '../../../files/createLineCounter';
 import type { TableRow } from '../../../files/table';
 import { MAX_IMPORT_ROWS } from '../limits';
-import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
+import { assertRowCountWithinLimit } from './assertWithinLimits';
 import { LAYOUTS } from './layouts';
 import type { SourceTable } from './sourceTable';
 
@@ -10,7 +10,8 @@ const MAX_NUMBER_LENGTH = 30;
 const MAX_ENTRY_LENGTH = 2 * MAX_NUMBER_LENGTH * MAX_IMPORT_ROWS;
 const ITEM_NUMBER = /^#?(?:[a-z]*-?\d{3,}[\w.-]*|[\w.]+-\d+)$/i;
 const LEADING_QUANTITY = /^(\d{1,4}) ?[x×] ?(?=[#\d]|[a-z]+-?\d)/i;
-const TRAILING_QUANTITY = / \(?[x×] ?(\d{1,4})\)?$/i;
+// Four digits in parentheses are a year, so only one or two are a quantity without an "x".
+const TRAILING_QUANTITY = / (?:\(?[x×] ?|\((?=\d\d?\)))(\d{1,4})\)?$/i;
 const LIST_MARKER = /^(?:[-*•]|\d{1,3}[.)]|lego|set) /i;
 
 /**
@@ -53,6 +54,6 @@ function splitEntry(rawEntry: string): string[][] {
   return [isItemNumber(number) ? [number, nameWords.join(' '), quantity] : ['', entry, '']];
 }
 
-function isItemNumber(word: string): boolean {
+export function isItemNumber(word: string): boolean {
   return word.length <= MAX_NUMBER_LENGTH && ITEM_NUMBER.test(word);
 }

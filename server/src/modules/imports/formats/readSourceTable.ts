@@ -4,16 +4,19 @@ import { fileTypeFromBuffer } from 'file-type';
 import { createLineCounter } from '../../../files/createLineCounter';
 import { decodeText } from '../../../files/decodeText';
 import { ImportFileError } from '../ImportFileError';
-import { MAX_LINE_COUNT, MAX_ROW_LENGTH } from '../limits';
+import { MAX_LINE_COUNT } from '../limits';
 import type { QuestionLog } from '../questionLog';
+import { assertRowLengthWithinLimit } from './assertWithinLimits';
 import { listArchiveEntries } from './inspectArchive';
 import { readCsvSource } from './readCsvSource';
+import { readHeaderlessSource } from './readHeaderlessSource';
 import { LDRAW_SIGNATURE, readLdrawSource } from './readLdrawSource';
 import { readNumberListSource } from './readNumberListSource';
 import { readWorkbookSource } from './readWorkbookSource';
 import { readXmlSource } from './readXmlSource';
 import type { SourceTable } from './sourceTable';
 
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const EXPECTED_FORMATS =
   'expected CSV or XLSX with an item number column, BrickLink XML, BSX, LDraw, or set numbers';
 
@@ -22,31 +25,29 @@ export async function readSourceTable(
   bytes: Uint8Array,
   questionLog: QuestionLog,
 ): Promise<SourceTable> {
-  const text = decodeText(bytes);
-  if (text.trim() === '') {
-    throw new ImportFileError('empty_file', `file is empty; ${EXPECTED_FORMATS}`);
-  }
-  const table = text.startsWith('PK\x03\x04')
+  const table = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length))
     ? await readArchiveSource(bytes, questionLog)
-    : await readTextSource(text, bytes);
+    : await readTextSource(bytes);
   if (!table) {
     throw new ImportFileError('unknown_format', `unknown format; ${EXPECTED_FORMATS}`);
   }
   if (table.rows.length === 0) {
     throw new ImportFileError('empty_file', 'file lists no items; expected at least one');
   }
-  const oversizedRow = table.rows.find(
-    ({ cells }) =>
-      cells.length > MAX_ROW_LENGTH || sumBy(cells, (cell) => cell.length) > MAX_ROW_LENGTH,
-  );
-  if (oversizedRow) {
-    const message = `row length exceeds MAX_ROW_LENGTH (${MAX_ROW_LENGTH})`;
-    throw new ImportFileError('too_complex', message, oversizedRow.lineNumber);
+  for (const { cells, lineNumber } of table.rows) {
+    assertRowLengthWithinLimit(
+      sumBy(cells, (cell) => cell.length),
+      lineNumber,
+    );
   }
   return table;
 }
 
-async function readTextSource(text: string, bytes: Uint8Array): Promise<SourceTable | null> {
+async function readTextSource(bytes: Uint8Array): Promise<SourceTable | null> {
+  const text = decodeText(bytes);
+  if (text.trim() === '') {
+    throw new ImportFileError('empty_file', `file is empty; ${EXPECTED_FORMATS}`);
+  }
   const fileType = await fileTypeFromBuffer(bytes);
   // Some signatures are as short as "BM", so a title can look like one; text has no NUL there.
   if (fileType?.mime.startsWith('image/') && text.slice(0, 100).includes('\0')) {
@@ -69,7 +70,7 @@ async function readTextSource(text: string, bytes: Uint8Array): Promise<SourceTa
   if (csvTable || fileType?.mime.startsWith('application/')) {
     return csvTable;
   }
-  return readNumberListSource(normalizeLineEnds(text));
+  return readHeaderlessSource(text) ?? readNumberListSource(normalizeLineEnds(text));
 }
 
 async function readArchiveSource(

@@ -1,10 +1,8 @@
-import readXlsxFile from 'read-excel-file/node';
-
-import { isEmptyRow, MAX_HEADER_SEARCH_LINES } from '../../../files/table';
+import { isEmptyRow, MAX_HEADER_SEARCH_LINES, type TableRow } from '../../../files/table';
 import type { QuestionLog } from '../questionLog';
-import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
+import { assertRowCountWithinLimit } from './assertWithinLimits';
 import { detectLayout, HEADER_PREDICATES } from './header';
-import { assertInflatedSizeWithinLimit } from './inspectArchive';
+import { assertWorkbookSizeWithinLimits } from './inspectArchive';
 import type { SourceTable } from './sourceTable';
 
 /** Reads the worksheet that has a header, and asks which one when several have. */
@@ -12,10 +10,12 @@ export async function readWorkbookSource(
   bytes: Uint8Array,
   questionLog: QuestionLog,
 ): Promise<SourceTable | null> {
-  assertInflatedSizeWithinLimit(bytes);
+  assertWorkbookSizeWithinLimits(bytes);
+  // Loading this takes a fifth of a worker's start, and most files are not workbooks.
+  const { default: readXlsxFile } = await import('read-excel-file/node');
   const tablesByWorksheet = new Map<string, SourceTable>();
   for (const { sheet, data } of await readXlsxFile(Buffer.from(bytes))) {
-    const table = findWorksheetTable(data.map((row) => row.map(formatCell)));
+    const table = findWorksheetTable(data);
     if (table) {
       tablesByWorksheet.set(sheet, table);
     }
@@ -29,18 +29,23 @@ export async function readWorkbookSource(
   return tablesByWorksheet.get(selectedWorksheet) ?? null;
 }
 
-function findWorksheetTable(cellRows: string[][]): SourceTable | null {
-  const headerIndex = HEADER_PREDICATES.map((isHeader) =>
-    cellRows.slice(0, MAX_HEADER_SEARCH_LINES).findIndex(isHeader),
-  ).find((index) => index !== -1);
+function findWorksheetTable(valueRows: unknown[][]): SourceTable | null {
+  const leadingRows = valueRows.slice(0, MAX_HEADER_SEARCH_LINES).map((row) => row.map(formatCell));
+  const headerIndex = HEADER_PREDICATES.map((isHeader) => leadingRows.findIndex(isHeader)).find(
+    (index) => index !== -1,
+  );
   if (headerIndex === undefined) {
     return null;
   }
-  const headerCells = cellRows[headerIndex] ?? [];
-  const rows = cellRows
-    .map((cells, index) => ({ lineNumber: index + 1, cells }))
-    .filter(({ cells }, index) => index > headerIndex && !isEmptyRow(cells));
-  assertRowCountWithinLimit(rows.length);
+  const rows: TableRow[] = [];
+  for (let index = headerIndex + 1; index < valueRows.length; index += 1) {
+    const cells = valueRows[index]?.map(formatCell) ?? [];
+    if (!isEmptyRow(cells)) {
+      rows.push({ lineNumber: index + 1, cells });
+      assertRowCountWithinLimit(rows.length);
+    }
+  }
+  const headerCells = leadingRows[headerIndex] ?? [];
   return { layout: detectLayout(headerCells), headerCells, rows };
 }
 

@@ -3,7 +3,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { createLineCounter } from '../../../files/createLineCounter';
 import type { TableRow } from '../../../files/table';
 import { ImportFileError } from '../ImportFileError';
-import { assertRowCountWithinLimit } from './assertRowCountWithinLimit';
+import { assertRowCountWithinLimit } from './assertWithinLimits';
 import { LAYOUTS } from './layouts';
 import type { SourceTable } from './sourceTable';
 
@@ -19,6 +19,9 @@ const BRICKLINK_TAGS = [
   'PRICE',
   'REMARKS',
   'DESCRIPTION',
+  'EXTRA',
+  'ALTERNATE',
+  'COUNTERPART',
 ];
 const BRICKSTORE_TAGS = [
   'ItemTypeID',
@@ -37,6 +40,7 @@ const BRICKSTORE_TAGS = [
   'Comments',
 ];
 
+const INVENTORY_START_TAG = /<inventory[\s/>]/i;
 const ITEM_START_TAG = /<item[\s/>]/gi;
 const COMMENT = /<!--.*?(?:-->|$)/gs;
 // BrickLink accepts and writes a bare ampersand, which XML forbids.
@@ -44,6 +48,8 @@ const BARE_AMPERSAND = /&(?!#?\w{1,10};)/g;
 
 const parser = new XMLParser({
   parseTagValue: false,
+  // No callback reads the path, and building it as text for each tag is slow.
+  jPath: false,
   htmlEntities: true,
   ignoreAttributes: (name) => name !== 'Currency',
   attributeNamePrefix: '',
@@ -53,7 +59,14 @@ const parser = new XMLParser({
 
 /** Reads BrickLink XML or a BrickStore file. Returns null for XML with another root element. */
 export function readXmlSource(text: string): SourceTable | null {
+  assertNoEntityDeclaration(text);
+  if (!INVENTORY_START_TAG.test(text)) {
+    return null;
+  }
   const itemLineNumbers = listItemLineNumbers(text);
+  if (itemLineNumbers.length === 0) {
+    return { layout: LAYOUTS.brickLink, headerCells: [], rows: [] };
+  }
   const document = parseXml(text);
   const brickStoreRoot = getChild(document, 'brickstorexml') ?? getChild(document, 'brickstockxml');
   const inventory = getChild(brickStoreRoot ?? document, 'inventory');
@@ -62,10 +75,14 @@ export function readXmlSource(text: string): SourceTable | null {
   }
   const items = getChild(inventory, 'item');
   const tags = brickStoreRoot ? BRICKSTORE_TAGS : BRICKLINK_TAGS;
+  const fields = tags.map((tag) => ({
+    key: tag.toLowerCase(),
+    fallback: getChild(inventory, tag),
+  }));
   const rows = (Array.isArray(items) ? items : []).map((item: unknown, index) => ({
     lineNumber: itemLineNumbers[index] ?? 1,
-    cells: tags.map((tag) => {
-      const value = getChild(item, tag.toLowerCase()) ?? getChild(inventory, tag);
+    cells: fields.map(({ key, fallback }) => {
+      const value = getChild(item, key) ?? fallback;
       return typeof value === 'string' ? value : '';
     }),
   }));
@@ -95,12 +112,15 @@ function listItemLineNumbers(text: string): number[] {
   return lineNumbers;
 }
 
-function parseXml(text: string): unknown {
+function assertNoEntityDeclaration(text: string): void {
   const entityOffset = text.search(/<!ENTITY/i);
   if (entityOffset !== -1) {
     const lineNumber = createLineCounter(text)(entityOffset);
     throw new ImportFileError('xml_entities', 'entity declarations are refused', lineNumber);
   }
+}
+
+function parseXml(text: string): unknown {
   // The parser accepts a truncated file, which would lose its last items silently.
   const validation = XMLValidator.validate(text.replace(BARE_AMPERSAND, '&amp;'));
   if (validation !== true) {

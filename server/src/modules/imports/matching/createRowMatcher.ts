@@ -65,7 +65,7 @@ export async function createRowMatcher(context: MatchContext, target: ImportTarg
       const { reference } = row;
       const colorId =
         reference.itemType === 'part'
-          ? (matchColor(reference) ?? elements.get(reference.elementId)?.colorId ?? null)
+          ? matchColor(reference, elements.get(reference.elementId)?.colorId)
           : null;
       results.push(matchRow(row, itemsByReference.get(reference) ?? [], colorId));
     });

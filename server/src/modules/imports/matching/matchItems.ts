@@ -48,7 +48,7 @@ export async function matchItems(
         .filter((item) => item !== undefined)
         .filter((item) => listItemTypes(reference).includes(item.type));
       if (items.length > 0) {
-        itemsByReference.set(reference, narrowItems([...new Set(items)], reference));
+        itemsByReference.set(reference, narrowItems(items, reference));
       }
     }
     unmatchedReferences = unmatchedReferences.filter((other) => !itemsByReference.has(other));
@@ -104,10 +104,11 @@ function listSpellings(number: string): string[] {
 }
 
 /** Among several items, the one with the row's exact number or name decides. */
-function narrowItems(items: ItemSummary[], { number, name }: ItemReference): ItemSummary[] {
-  if (items.length === 1) {
-    return items;
+function narrowItems(candidates: ItemSummary[], { number, name }: ItemReference): ItemSummary[] {
+  if (candidates.length === 1) {
+    return candidates;
   }
+  const items = [...new Set(candidates)];
   const nameKeyword = normalizeKeyword(name);
   const decidingLists = [
     items.filter((item) => item.number.toLowerCase() === number.toLowerCase()),

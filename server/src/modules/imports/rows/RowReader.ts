@@ -6,6 +6,7 @@ import type { FileContext } from './fileContext';
 
 const TRUE_KEYWORDS = new Set(['true', 't', 'yes', 'y', 'x', '1', 'ja', 'wahr', 'oui', 'vrai']);
 const FALSE_KEYWORDS = new Set(['false', 'f', 'no', 'n', '0', 'nein', 'falsch', 'non', 'faux']);
+const NUMERIC_VALUE = /^\d[\d.,/-]*$/;
 const EMPTY_VALUE = /^(?:[-–—?]|#?n\/?a|null|unknown)$/i;
 const CONTROL_CHARACTERS = /(?![\n\t])\p{Cc}/gu;
 
@@ -33,8 +34,8 @@ export class RowReader {
   /** Returns a number, date or keyword, or '' for an empty cell or a placeholder such as "n/a". */
   getValue(column: Column): string {
     const cell = getCell(this.row, this.context.columnIndexes.get(column));
-    if (cell === '') {
-      return '';
+    if (cell === '' || NUMERIC_VALUE.test(cell)) {
+      return cell;
     }
     // Spreadsheets keep a number as text by writing '0012 or ="0012".
     const value = cell.normalize('NFKC').replace(/^'|^="(.*)"$/, '$1');

@@ -1,7 +1,9 @@
-import { detectDateOrder } from '../../../files/parseDate';
-import type { DateOrder } from '../../../files/parseDate';
+import { memoize } from 'es-toolkit';
+
+import { detectDateOrder, parseDate } from '../../../files/parseDate';
 import { detectDecimalSeparator } from '../../../files/parseDecimal';
 import type { DecimalSeparator } from '../../../files/parseDecimal';
+import type { ParseResult } from '../../../files/parseResult';
 import { getCell } from '../../../files/table';
 import type { Column } from '../formats/columnNames';
 import { getHeaderCurrencies, readHeader } from '../formats/header';
@@ -24,7 +26,8 @@ export interface FileContext extends Omit<SourceTable, 'rows'> {
   itemType: Header['itemType'];
   headerCurrencies: ReadonlyMap<Column, readonly string[]>;
   decimalSeparator: DecimalSeparator | null;
-  dateOrder: DateOrder | null;
+  /** Uses the order that the file's dates prove, and parses each distinct text once. */
+  parseFileDate: (text: string) => ParseResult<string>;
   questionLog: QuestionLog;
 }
 
@@ -37,6 +40,7 @@ export function createFileContext(table: SourceTable, questionLog: QuestionLog):
         .filter((column) => column in columns)
         .flatMap((column) => rows.map((row) => getCell(row, columns[column]))),
     );
+  const dateOrder = detectDateOrder(listDistinctCells(DATE_COLUMNS));
   return {
     layout,
     headerCells,
@@ -50,7 +54,7 @@ export function createFileContext(table: SourceTable, questionLog: QuestionLog):
     ),
     decimalSeparator:
       layout.decimalSeparator ?? detectDecimalSeparator(listDistinctCells(PRICE_COLUMNS)),
-    dateOrder: detectDateOrder(listDistinctCells(DATE_COLUMNS)),
+    parseFileDate: memoize((text: string) => parseDate(text, dateOrder)),
     questionLog,
   };
 }

@@ -9,6 +9,8 @@ type Condition = 'new' | 'sealed' | 'used' | 'complete' | 'incomplete';
 
 const WEAR_GRADES = [1, 2, 3, 4, 5];
 
+const OWNERSHIP_STATUS = /^(?:own(?:ed)?|have|sold)$/i;
+
 const CONDITION_PATTERNS: [Condition, RegExp][] = [
   ['new', /^(?:n|new|brandnew|neu|neuf)$/],
   ['sealed', /^(?:(?:new|factory)?sealed|misb|nisb|bnisb|b?nib|newinbox|unopened|versiegelt)$/],
@@ -27,9 +29,11 @@ const CONDITION_BY_SUBCONDITION = new Map<string, Condition>([
 
 /** Reads only what the file states: an absent field stays undefined. */
 export function readCondition(reader: RowReader): CopyDetails {
+  const statusCondition = readStatusCondition(reader);
   const condition =
     CONDITION_BY_SUBCONDITION.get(reader.getValue('subcondition').toUpperCase()) ??
-    reader.read('condition', parseCondition);
+    reader.read('condition', parseCondition) ??
+    statusCondition;
   const isCompleteness = condition === 'complete' || condition === 'incomplete';
   return {
     sealed: reader.read('sealed', parseBoolean) ?? isSealedCondition(condition, reader),
@@ -55,6 +59,14 @@ export function isNewSealed({ context, row }: RowReader): boolean {
       example: { lineNumber: row.lineNumber, text: 'New' },
     }) === 'sealed'
   );
+}
+
+/** In a person's own spreadsheet, a status that is not about ownership describes the condition. */
+function readStatusCondition(reader: RowReader): Condition | undefined {
+  const isConditionText =
+    reader.context.layout.format === 'spreadsheet' &&
+    !OWNERSHIP_STATUS.test(reader.getValue('status'));
+  return isConditionText ? reader.read('status', parseCondition) : undefined;
 }
 
 function isSealedCondition(condition: Condition | undefined, reader: RowReader): boolean {

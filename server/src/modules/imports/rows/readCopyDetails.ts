@@ -10,7 +10,7 @@ import type { CopyDetails, RowErrorCode } from '../schemas';
 import { DATE_COLUMNS, PRICE_COLUMNS } from './fileContext';
 import { readCondition } from './readCondition';
 import { readTransactions, type RowSize } from './readTransactions';
-import type { RowReader } from './RowReader';
+import { parseBoolean, type RowReader } from './RowReader';
 
 interface RowDetails {
   details: CopyDetails;
@@ -64,7 +64,10 @@ function readNotes(reader: RowReader, unreadableColumns: Column[]): string | und
 
 function isMarkedSold(reader: RowReader, details: CopyDetails): boolean {
   const hasSalePrice = details.salePrice !== undefined && !reader.isOwnExport;
-  return hasSalePrice || /^sold\b/i.test(reader.getValue('status'));
+  // A column "Sold" holds a mark, a date or a price.
+  const hasSoldMark =
+    reader.read('isSold', parseBoolean) ?? /[1-9]/.test(reader.getValue('isSold'));
+  return hasSalePrice || hasSoldMark || /^sold\b/i.test(reader.getValue('status'));
 }
 
 function findUnreadableValueCode({ unreadableColumns }: RowReader): RowErrorCode | null {

@@ -10,7 +10,7 @@ const TOTAL_LABEL = /^(?:(?:grand|sub)?totals?(?:qty)?|sum|summe|gesamt)$/;
 
 interface SourceRows {
   sourceRows: SourceRow[];
-  /** Rows that list nothing: totals, repeated headers, and items neither owned nor wanted. */
+  /** Rows that list nothing: totals, repeated headers, excluded items, and items neither owned nor wanted. */
   ignoredRowCount: number;
 }
 
@@ -60,6 +60,14 @@ function isRepeatedHeader(reader: RowReader): boolean {
   return reader.getValue('number') === reader.getHeaderCell('number');
 }
 
+/** A BrickLink inventory lists alternates and counterparts beside the parts that they repeat. */
 function isExcluded(reader: RowReader): boolean {
-  return reader.context.layout.format === 'brickstore' && reader.getValue('status') === 'X';
+  const { format, numbering } = reader.context.layout;
+  if (format === 'brickstore') {
+    return reader.getValue('status') === 'X';
+  }
+  return (
+    numbering === 'bricklink' &&
+    (reader.getValue('isAlternate') === 'Y' || reader.getValue('isCounterpart') === 'Y')
+  );
 }

@@ -1,11 +1,10 @@
 import { Decimal } from 'decimal.js';
 
-import { parseDate } from '../../../files/parseDate';
-import { parseCurrency, parsePrice } from '../../../files/parsePrice';
-import type { ParseResult } from '../../../files/parseResult';
+import { parseCurrency } from '../../../files/parsePrice';
 import { currencyCodeSchema, DISPLAY_CURRENCIES, moneySchema } from '../../../http/schemas';
 import type { Column } from '../formats/columnNames';
 import type { CopyDetails } from '../schemas';
+import { readDate, readPrice } from './readAmbiguousValue';
 import { parseBoolean } from './RowReader';
 import type { RowReader } from './RowReader';
 
@@ -19,6 +18,9 @@ interface Money {
   amount?: string;
   currency?: string | null;
 }
+
+const TWO_DECIMALS = /\.\d\d$/;
+const PAID_COLUMNS = ['unitPrice', 'totalPrice'] as const;
 
 /** Reads the purchase and the sale. Prices are converted to the price of one copy or lot. */
 export function readTransactions(reader: RowReader, rowSize: RowSize): CopyDetails {
@@ -37,11 +39,8 @@ export function readTransactions(reader: RowReader, rowSize: RowSize): CopyDetai
 }
 
 function selectPurchaseColumn(reader: RowReader): Column {
-  const paidColumn = (['unitPrice', 'totalPrice'] as const).find(
-    (column) => reader.getValue(column) !== '',
-  );
-  // Marketplaces write 0 for a price that was never entered.
-  if (paidColumn || !/[1-9]/.test(reader.getValue('listedPrice'))) {
+  const paidColumn = PAID_COLUMNS.find((column) => hasPrice(reader, column));
+  if (paidColumn || !hasPrice(reader, 'listedPrice')) {
     return paidColumn ?? 'purchasePrice';
   }
   const meaning = reader.context.questionLog.ask({
@@ -53,17 +52,18 @@ function selectPurchaseColumn(reader: RowReader): Column {
   return meaning === 'paid' ? 'listedPrice' : 'purchasePrice';
 }
 
+function hasPrice(reader: RowReader, column: Column): boolean {
+  const text = reader.getValue(column);
+  return reader.context.layout.isZeroPriceAbsent ? /[1-9]/.test(text) : text !== '';
+}
+
 function readMoney(
   reader: RowReader,
   rowSize: RowSize,
   priceColumn: Column,
   currencyColumn: Column,
 ): Money {
-  const price = readWithConvention(reader, priceColumn, parsePrice, {
-    field: 'decimalSeparator',
-    options: ['.', ','],
-    detectedOption: reader.context.decimalSeparator,
-  });
+  const price = readPrice(reader, priceColumn);
   const currencyText = reader.getValue(currencyColumn);
   const ownCurrency = reader.isOwnExport
     ? currencyCodeSchema.safeParse(currencyText).data
@@ -94,10 +94,8 @@ function selectCurrency(
 ): string | null {
   const candidates: readonly string[] =
     candidateLists.find((list) => list.length > 0) ?? DISPLAY_CURRENCIES;
-  const statedCurrency = candidateLists
-    .filter((list) => list.length === 1)
-    .flat()
-    .find((currency) => candidates.includes(currency));
+  const [statedCurrency] =
+    candidateLists.find(([currency = '', other]) => !other && candidates.includes(currency)) ?? [];
   return (
     statedCurrency ??
     reader.context.questionLog.ask({
@@ -110,6 +108,9 @@ function selectCurrency(
 }
 
 function scalePrice(reader: RowReader, rowSize: RowSize, column: Column, amount: string): string {
+  if (rowSize.quantity === 1 && TWO_DECIMALS.test(amount)) {
+    return amount;
+  }
   const price = new Decimal(amount);
   if (rowSize.quantity === 1 || price.isZero()) {
     return price.toFixed(2);
@@ -134,37 +135,4 @@ function isTotalPrice(reader: RowReader, column: Column): boolean {
       example: reader.getExample(column),
     });
   return priceBasis === 'total';
-}
-
-function readDate(reader: RowReader, column: Column): string | undefined {
-  return readWithConvention(reader, column, parseDate, {
-    field: 'dateOrder',
-    options: ['day_first', 'month_first'],
-    detectedOption: reader.context.dateOrder,
-  });
-}
-
-/** A value with two readings raises the question, and stays undefined until it is answered. */
-function readWithConvention<Value, Convention extends string>(
-  reader: RowReader,
-  column: Column,
-  parseValue: (text: string, convention: Convention | null) => ParseResult<Value>,
-  question: {
-    field: 'dateOrder' | 'decimalSeparator';
-    options: readonly Convention[];
-    detectedOption: Convention | null;
-  },
-): Value | undefined {
-  return reader.read(column, (text) => {
-    let result = parseValue(text, question.detectedOption);
-    if (result.status === 'ambiguous') {
-      const example = reader.getExample(column);
-      const answer = reader.context.questionLog.ask({ ...question, defaultOption: null, example });
-      result = parseValue(text, answer);
-    }
-    if (result.status === 'invalid') {
-      return null;
-    }
-    return result.status === 'parsed' ? result.value : undefined;
-  });
 }
