@@ -526,6 +526,7 @@ export type PreviewCollectionImportApiArg = {
     newCondition?: "opened" | "sealed";
     priceBasis?: "per_item" | "total";
     listedPrice?: "asking" | "paid";
+    numbering?: "rebrickable" | "bricklink";
     file: Blob;
   };
 };
@@ -540,6 +541,7 @@ export type PreviewPartsImportApiArg = {
     newCondition?: "opened" | "sealed";
     priceBasis?: "per_item" | "total";
     listedPrice?: "asking" | "paid";
+    numbering?: "rebrickable" | "bricklink";
     file: Blob;
   };
 };
@@ -1201,7 +1203,8 @@ export type ImportQuestion = {
     | "currency"
     | "newCondition"
     | "priceBasis"
-    | "listedPrice";
+    | "listedPrice"
+    | "numbering";
   options: string[];
   /** The answer or the default. While null, rows lack the values in question */
   selectedOption: string | null;

@@ -1,3 +1,4 @@
+import { Semaphore } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 
@@ -23,6 +24,10 @@ const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png', ...HEIC_MIME_TYPES];
 // Each decode uses about 330 MB.
 const HEIC_THREAD_COUNT = 2;
 const heicWorkerPool = createWorkerPool<Uint8Array, DecodedImage>('decodeHeic', HEIC_THREAD_COUNT);
+
+// sharp runs in Node's pool of four threads, which password hashing and file reads also need.
+const MAX_CONCURRENT_IMAGE_COUNT = 2;
+const imageSemaphore = new Semaphore(MAX_CONCURRENT_IMAGE_COUNT);
 
 // Every upload is read once, so the operation cache would only hold memory.
 sharp.cache(false);
@@ -55,6 +60,7 @@ function encodeJpeg(image: Sharp, longEdge: number) {
 }
 
 async function processImage(bytes: Uint8Array, mimeType: string): Promise<ProcessedUpload> {
+  await imageSemaphore.acquire();
   try {
     await assertPixelCount(bytes);
     const { data, info } = await encodeJpeg(await openImage(bytes, mimeType), MAX_LONG_EDGE);
@@ -66,6 +72,8 @@ async function processImage(bytes: Uint8Array, mimeType: string): Promise<Proces
       throw error;
     }
     throw new ApiError('unsupported_media_type', `file cannot be decoded as ${mimeType}`);
+  } finally {
+    imageSemaphore.release();
   }
 }
 
