@@ -3,11 +3,15 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import packageJson from '../../package.json';
 import { BUILD_DIRECTORY } from '../paths';
 
-/** Starts the built server as its own process, and resolves when it accepts requests. */
+const [, ...NODE_ARGUMENTS] = packageJson.scripts.start.split(' ');
+
+/** Starts the built server as `npm start` does, and resolves when it accepts requests. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, [path.join(BUILD_DIRECTORY, 'main.js')], {
+  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+    cwd: path.dirname(BUILD_DIRECTORY),
     env: environment,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,6 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { randomUUID, subtle } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
+import { once } from 'es-toolkit';
 import { jwtVerify, SignJWT } from 'jose';
 
 import type { Dependencies } from '../../dependencies';
@@ -8,6 +9,7 @@ import { ApiError } from '../../http/ApiError';
 import { deletedUsers, sessions, users, type UserRow } from './tables';
 
 const TOKEN_ALGORITHM = 'HS256';
+const KEY_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 
 export interface Session {
   sessionId: string;
@@ -34,7 +36,10 @@ export async function deleteSession({ database }: Dependencies, sessionId: strin
 
 /** Returns a function that resolves a token to its session, or throws a 401 error. */
 export function createSessionVerifier({ config, database }: Dependencies) {
-  const signingKey = Buffer.from(config.SESSION_SECRET);
+  // Given the secret's bytes, jose would import them again for each token.
+  const importSigningKey = once(() =>
+    subtle.importKey('raw', Buffer.from(config.SESSION_SECRET), KEY_ALGORITHM, false, ['verify']),
+  );
   const selectSessionUser = database
     .select({ user: users })
     .from(sessions)
@@ -43,6 +48,7 @@ export function createSessionVerifier({ config, database }: Dependencies) {
     .prepare();
 
   async function readClaims(token: string) {
+    const signingKey = await importSigningKey();
     try {
       const { payload } = await jwtVerify<{ sub: string; jti: string }>(token, signingKey, {
         algorithms: [TOKEN_ALGORITHM],

@@ -1,7 +1,9 @@
 import { appendToGroup } from './appendToGroup';
 import { ContentsIndex } from './contentsIndex';
 import type { Appearance, Container, ContentRow } from './contentsIndex';
+import { computeFacets } from './facets';
 import { forEachInSlices } from './forEachInSlices';
+import type { CatalogFacets } from './routeSchemas';
 import type { BagCode, Color, ColorVariant, ItemSummary, ItemType } from './schemas';
 import type { SearchDocument } from './search/searchDocument';
 import { SearchIndex } from './search/searchIndex';
@@ -35,6 +37,9 @@ export class CatalogSnapshot {
   readonly version: string | null;
   readonly colors: readonly Color[];
   readonly bagCodes: readonly BagCode[];
+  /** The sets of the latest import, in relevance order. */
+  readonly listedSets: readonly ItemSummary[];
+  readonly facets: CatalogFacets;
   private readonly entries: readonly CatalogEntry[];
   private readonly colorById: Map<number, Color>;
   private readonly bagCodeByCode: Map<string, BagCode>;
@@ -48,6 +53,8 @@ export class CatalogSnapshot {
     this.version = data.version;
     this.colors = data.colors;
     this.bagCodes = data.bagCodes;
+    this.listedSets = searchIndex.items.filter(({ type }) => type === 'set');
+    this.facets = computeFacets(searchIndex.items);
     this.entries = data.entries;
     this.colorById = new Map(data.colors.map((color) => [color.id, color]));
     this.bagCodeByCode = new Map(data.bagCodes.map((bagCode) => [bagCode.code, bagCode]));
@@ -63,11 +70,6 @@ export class CatalogSnapshot {
       }
     });
     return new CatalogSnapshot(data, lookups, contentsIndex, await SearchIndex.build(documents));
-  }
-
-  /** The items of the latest import, in relevance order. */
-  get listedItems(): readonly ItemSummary[] {
-    return this.searchIndex.items;
   }
 
   /** Also finds an item that the latest import no longer lists. */

@@ -3,7 +3,6 @@ import { createRoute } from '@hono/zod-openapi';
 import type { Dependencies } from '../../dependencies';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
-import { computeFacets } from './facets';
 import { parseOffsetCursor } from './paging';
 import {
   catalogFacetsSchema,
@@ -50,14 +49,12 @@ export function createReferenceRoutes({ catalog }: Dependencies): Router {
   });
 
   return createRouter()
-    .openapi(getFacetsRoute, (context) =>
-      context.json(computeFacets(catalog.getSnapshot().listedItems), 200),
-    )
+    .openapi(getFacetsRoute, (context) => context.json(catalog.getSnapshot().facets, 200))
     .openapi(listColorsRoute, (context) =>
       context.json({ items: [...catalog.getSnapshot().colors] }, 200),
     )
     .openapi(getSetIndexRoute, (context) => {
       const offset = parseOffsetCursor(context.req.valid('query').cursor);
-      return context.json(buildSetIndexPage(catalog.getSnapshot().listedItems, offset), 200);
+      return context.json(buildSetIndexPage(catalog.getSnapshot().listedSets, offset), 200);
     });
 }

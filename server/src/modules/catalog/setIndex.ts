@@ -2,11 +2,10 @@ import { createNextCursor } from './paging';
 import type { SetIndexPage } from './routeSchemas';
 import type { ItemSummary } from './schemas';
 
-// About 1 MB. The app stores each page under one key, and Android limits a value to 2 MB.
-export const SET_INDEX_PAGE_SIZE = 10_000;
+// About 400 KB. A page is serialized without yielding, so its size bounds other requests' delay.
+export const SET_INDEX_PAGE_SIZE = 4000;
 
-export function buildSetIndexPage(items: readonly ItemSummary[], offset: number): SetIndexPage {
-  const allSets = items.filter(({ type }) => type === 'set');
+export function buildSetIndexPage(allSets: readonly ItemSummary[], offset: number): SetIndexPage {
   const sets = allSets.slice(offset, offset + SET_INDEX_PAGE_SIZE);
   return {
     ids: sets.map(({ id }) => id),

@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import { isUuidIn } from '../../db/columns';
 import type { QueryExecutor } from '../../db/database';
 import type { MediaFile, MediaRole, OwnerType } from './schemas';
 import { mediaFiles, type MediaFileRow } from './tables';
@@ -30,7 +31,7 @@ export function serializeMediaFile(
 
 export function belongsToOwners({ userId, ownerType, ownerIds }: FileOwners) {
   return and(
-    inArray(mediaFiles.ownerId, ownerIds),
+    isUuidIn(mediaFiles.ownerId, ownerIds),
     eq(mediaFiles.userId, userId),
     eq(mediaFiles.ownerType, ownerType),
   );

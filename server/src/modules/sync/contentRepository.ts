@@ -1,10 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import { isUuidIn } from '../../db/columns';
 import type { QueryExecutor } from '../../db/database';
+import { selectRows } from '../../db/selectRows';
 import type { ContentRow, ContentTable } from './recordDefinition';
 
 function isOwnedRow(table: ContentTable<unknown>, userId: string, ids: string[]) {
-  return and(eq(table.userId, userId), inArray(table.id, ids));
+  return and(eq(table.userId, userId), isUuidIn(table.id, ids));
 }
 
 export async function listContentRows<Row extends ContentRow>(
@@ -16,11 +18,7 @@ export async function listContentRows<Row extends ContentRow>(
   if (ids.length === 0) {
     return [];
   }
-  const rows = await executor
-    .select()
-    .from(table)
-    .where(isOwnedRow(table, userId, ids));
-  return rows as Row[];
+  return selectRows(executor, table, isOwnedRow(table, userId, ids));
 }
 
 export async function deleteContentRows(

@@ -3,6 +3,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../../dependencies';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
+import { respondWithSerializedList } from '../../http/serializedList';
 import { REQUIRED_AUTHENTICATION, requireUser } from '../auth/authentication';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
@@ -50,8 +51,14 @@ export function createSyncRoutes<Input extends WriteHeader, Row extends ContentR
     }),
     async (context) => {
       const { cursor } = context.req.valid('query');
-      const page = await pullRecords(dependencies, definition, context.var.user.id, cursor);
-      return context.json({ ...page, serverTime: getServerTime() }, 200);
+      const { serializedRecords, ...page } = await pullRecords(
+        dependencies,
+        definition,
+        context.var.user.id,
+        cursor,
+      );
+      const fields = { ...page, serverTime: getServerTime() };
+      return respondWithSerializedList(context, fields, 'records', serializedRecords);
     },
   );
 

@@ -75,15 +75,16 @@ export function pullRecords<Input extends WriteHeader, Row extends ContentRow, B
       const rows = await listContentRows(executor, table, userId, liveIds);
       const context = { executor, userId, catalog: catalog.getSnapshot(), now: clock.now() };
       const serializeRecord = await createRecordSerializer(definition, rows, context);
-      const records = takePage(loadedChanges.map(serializeRecord), (record) =>
-        Buffer.byteLength(JSON.stringify(record)),
+      const serializedRecords = takePage(
+        loadedChanges.map((change) => JSON.stringify(serializeRecord(change))),
+        (json) => Buffer.byteLength(json),
       );
 
-      const lastPosition = changes[records.length - 1] ?? position;
+      const lastPosition = changes[serializedRecords.length - 1] ?? position;
       return {
-        records,
+        serializedRecords,
         cursor: encodeCursor([epoch, lastPosition.syncVersion, lastPosition.id]),
-        hasMore: changes.length > records.length,
+        hasMore: changes.length > serializedRecords.length,
       };
     },
     { isolationLevel: 'repeatable read' },

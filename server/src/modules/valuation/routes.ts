@@ -5,6 +5,7 @@ import { ApiError } from '../../http/ApiError';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { currencyQuerySchema, uuidSchema } from '../../http/schemas';
+import { respondWithSerializedList } from '../../http/serializedList';
 import { REQUIRED_AUTHENTICATION, requireUser } from '../auth/authentication';
 import { getUtcDate } from './calendarDates';
 import { listOfferedCurrencies } from './currencyConversion';
@@ -82,7 +83,8 @@ export function createValuationRoutes(dependencies: Dependencies): Router {
     async (context) => {
       const { currency } = context.req.valid('query');
       const query = { userId: context.var.user.id, currency, currentDate: getUtcDate(clock.now()) };
-      return context.json(await getUserValuation(database, query, getRateTable), 200);
+      const { serializedItems, ...fields } = await getUserValuation(database, query, getRateTable);
+      return respondWithSerializedList(context, fields, 'items', serializedItems);
     },
   );
 

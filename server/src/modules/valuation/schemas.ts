@@ -73,4 +73,3 @@ export type ValueRange = z.infer<typeof valueRangeSchema>;
 export type ValueHistory = z.infer<typeof valueHistorySchema>;
 export type ConvertedPrice = z.infer<typeof convertedPriceSchema>;
 export type Valuation = z.infer<typeof valuationSchema>;
-export type ItemValuation = z.infer<typeof itemValuationSchema>;

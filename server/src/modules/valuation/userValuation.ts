@@ -49,8 +49,8 @@ export async function getUserValuation(
   database: Database,
   query: ValuationQuery,
   getRateTable: RateTableGetter,
-): Promise<Valuation> {
-  const [computedAt, items, convertedPrices] = await Promise.all([
+): Promise<Omit<Valuation, 'items'> & { serializedItems: string[] }> {
+  const [computedAt, itemRanges, convertedPrices] = await Promise.all([
     getLastComputationTime(database),
     listUserItemRanges(database, query.userId, query.currency),
     convertUserPrices(database, query, getRateTable),
@@ -58,7 +58,10 @@ export async function getUserValuation(
   return {
     currency: query.currency,
     computedAt: computedAt?.toISOString() ?? null,
-    items,
+    // Parsing the stored ranges only to serialize them again would double the time.
+    serializedItems: itemRanges.map(
+      ({ itemId, rangesJson }) => `{"itemId":"${itemId}","valueRanges":${rangesJson}}`,
+    ),
     convertedPrices,
   };
 }

@@ -4,7 +4,7 @@ import { decodeUuid, encodeUuid } from '../../db/columns';
 import type { Database, QueryExecutor } from '../../db/database';
 import type { DisplayCurrency } from '../../http/schemas';
 import { RANGES_WITHOUT_SALES } from './rangeCalculation';
-import type { GradeRange, ItemValuation, ValueRange } from './schemas';
+import type { GradeRange, ValueRange } from './schemas';
 import { valueComputations } from './tables';
 
 // Ranges are read with the driver, because Drizzle's row mapping costs more than these queries.
@@ -14,14 +14,17 @@ interface RangeRow extends RowDataPacket {
   grade_ranges: string | null;
 }
 
-function parseRangeRows(rows: RangeRow[]): ItemValuation[] {
+interface StoredRanges {
+  itemId: string;
+  /** A GradeRange[] as JSON. */
+  rangesJson: string;
+}
+
+function decodeRangeRows(rows: RangeRow[]): StoredRanges[] {
   return rows.flatMap((row) =>
     row.item_id === null || row.grade_ranges === null
       ? []
-      : {
-          itemId: decodeUuid(row.item_id),
-          valueRanges: JSON.parse(row.grade_ranges) as GradeRange[],
-        },
+      : { itemId: decodeUuid(row.item_id), rangesJson: row.grade_ranges },
   );
 }
 
@@ -37,8 +40,8 @@ export async function listValueRanges(
     [currency, itemIds.length > 0 ? itemIds.map(encodeUuid) : null],
   );
   const computedAt = rows[0]?.computed_at.toISOString() ?? null;
-  const rangesByItemId = new Map(
-    parseRangeRows(rows).map((item) => [item.itemId, item.valueRanges]),
+  const rangesByItemId = new Map<string, GradeRange[]>(
+    decodeRangeRows(rows).map(({ itemId, rangesJson }) => [itemId, JSON.parse(rangesJson)]),
   );
   return new Map(
     itemIds.map((itemId) => [
@@ -66,7 +69,7 @@ export async function listUserItemRanges(
   database: Database,
   userId: string,
   currency: DisplayCurrency,
-): Promise<ItemValuation[]> {
+): Promise<StoredRanges[]> {
   // STRAIGHT_JOIN keeps MySQL from scanning a currency's ranges on stale table statistics.
   const [rows] = await database.$client.query<RangeRow[]>(
     `SELECT value_ranges.item_id, grade_ranges
@@ -75,7 +78,7 @@ export async function listUserItemRanges(
      STRAIGHT_JOIN value_ranges ON currency = ? AND value_ranges.item_id = user_items.item_id`,
     [encodeUuid(userId), encodeUuid(userId), currency],
   );
-  return parseRangeRows(rows);
+  return decodeRangeRows(rows);
 }
 
 export async function getLastComputationTime(executor: QueryExecutor): Promise<Date | null> {

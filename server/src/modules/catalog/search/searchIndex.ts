@@ -27,6 +27,7 @@ type SortOrders = Record<CatalogSort | 'browsing', Uint32Array>;
 
 export class SearchIndex {
   private readonly filter: ItemFilter;
+  private readonly matchBuffer: Uint32Array;
 
   private constructor(
     /** In relevance order; an item's index here is its document index. */
@@ -36,6 +37,7 @@ export class SearchIndex {
     private readonly matcher: TermMatcher,
   ) {
     this.filter = new ItemFilter(items);
+    this.matchBuffer = new Uint32Array(items.length);
   }
 
   static async build(unsortedDocuments: readonly SearchDocument[]): Promise<SearchIndex> {
@@ -69,6 +71,7 @@ export class SearchIndex {
     const isRanked = sort === 'relevance' && terms.length > 0;
     const order = this.orders[sort === 'relevance' && !isRanked ? 'browsing' : sort];
     const { masks, allTermsMask, wholeWordsMask } = this.matcher.matchTerms(terms);
+    const matchingIndexes = this.filterByMask(order, masks, allTermsMask);
     const passesFilters = this.filter.createPredicate(request);
     const getWholeWordTier = this.createWholeWordRanking(terms);
 
@@ -76,10 +79,10 @@ export class SearchIndex {
     const tiers: [number[], number[], number[], number[]] = [[], [], [], []];
     let totalCount = 0;
     // An indexed loop, because iterating with for-of takes ten times as long here.
-    for (let position = 0; position < order.length; position += 1) {
-      const index = order[position] ?? 0;
-      const mask = masks[index] ?? 0;
-      if ((mask & allTermsMask) === allTermsMask && passesFilters(index)) {
+    for (let position = 0; position < matchingIndexes.length; position += 1) {
+      const index = matchingIndexes[position] ?? 0;
+      if (passesFilters(index)) {
+        const mask = masks[index] ?? 0;
         const hasWholeWords = isRanked && (mask & wholeWordsMask) === wholeWordsMask;
         const tier = tiers[hasWholeWords ? getWholeWordTier(index) : 3];
         if (tier.length < offset + limit) {
@@ -90,6 +93,20 @@ export class SearchIndex {
     }
     const pageIndexes = tiers.flat().slice(offset, offset + limit);
     return { items: selectByIndexes(this.items, pageIndexes), totalCount };
+  }
+
+  /** The result is valid until the next call. This loop visits every item, so it does nothing else. */
+  private filterByMask(order: Uint32Array, masks: Int32Array, requiredMask: number): Uint32Array {
+    const { matchBuffer } = this;
+    let matchCount = 0;
+    for (let position = 0; position < order.length; position += 1) {
+      const index = order[position] ?? 0;
+      if (((masks[index] ?? 0) & requiredMask) === requiredMask) {
+        matchBuffer[matchCount] = index;
+        matchCount += 1;
+      }
+    }
+    return matchBuffer.subarray(0, matchCount);
   }
 
   private createWholeWordRanking(terms: readonly string[]): (index: number) => 0 | 1 | 2 {
