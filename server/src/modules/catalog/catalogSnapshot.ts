@@ -1,6 +1,6 @@
 import { appendToGroup } from './appendToGroup';
 import { ContentsIndex } from './contentsIndex';
-import type { Appearance, Container, ContentRow } from './contentsIndex';
+import type { Appearance, Container, ContentRow, PartVisitor } from './contentsIndex';
 import { computeFacets } from './facets';
 import { forEachInSlices } from './forEachInSlices';
 import type { CatalogFacets } from './routeSchemas';
@@ -14,7 +14,8 @@ export interface CatalogEntry extends Container {
   /** The entry's index in `CatalogData.entries`. */
   key: number;
   subthemes: string | null;
-  moldGroupKey: number | null;
+  /** Shared by all mold variants of a part; otherwise equal to `key`. */
+  moldGroupKey: number;
   colorVariants: ColorVariant[] | null;
 }
 
@@ -123,10 +124,26 @@ export class CatalogSnapshot {
     return this.lookups.entryById.get(partId)?.colorVariants ?? [];
   }
 
-  /** Returns one id that all mold variants of a part share. */
-  getMoldGroupId(partId: string): string {
-    const moldGroupKey = this.lookups.entryById.get(partId)?.moldGroupKey ?? null;
-    return moldGroupKey === null ? partId : (this.entries[moldGroupKey]?.item.id ?? partId);
+  /** Returns a number that all mold variants of a part share. */
+  getMoldGroupKey(partId: string): number | undefined {
+    return this.lookups.entryById.get(partId)?.moldGroupKey;
+  }
+
+  /**
+   * Visits the parts of a set or minifig, through its minifigs and its sets. Spares are left out: a
+   * set does not need them, and a copy counts as complete without them.
+   */
+  forEachContainedPart(itemId: string, visitPart: PartVisitor<CatalogEntry>): void {
+    const entry = this.lookups.entryById.get(itemId);
+    if (!entry) {
+      return;
+    }
+    this.contentsIndex.forEachPartKey(entry.key, (partKey, colorId, quantity) => {
+      const part = this.entries[partKey];
+      if (part) {
+        visitPart(part, colorId, quantity);
+      }
+    });
   }
 }
 

@@ -23,6 +23,11 @@ export interface Appearance {
   quantity: number;
 }
 
+export type PartVisitor<Part> = (part: Part, colorId: number, quantity: number) => void;
+
+/** Real sets nest three deep. The limit ends the recursion if a catalog has a set inside itself. */
+const MAX_NESTING_DEPTH = 6;
+
 /** Sorts minifigs after the sets of any year. */
 const MINIFIG_SORT_OFFSET = 10_000;
 
@@ -74,6 +79,28 @@ export class ContentsIndex {
       }
     }
     return rows;
+  }
+
+  /** Reads the packed rows without creating objects, since one request can visit a million. */
+  forEachPartKey(containerKey: number, visitPart: PartVisitor<number>): void {
+    const visitContainer = (key: number, multiplier: number, depth: number) => {
+      const contents = this.containers[key]?.contents;
+      for (let offset = 0; contents && offset < contents.length; offset += CONTENT_ROW_LENGTH) {
+        const itemKey = contents[offset] ?? 0;
+        const colorId = contents[offset + 1] ?? NO_COLOR_ID;
+        const quantity = (contents[offset + 2] ?? 0) * multiplier;
+        const isSpare = contents[offset + 3] === 1;
+        if (isSpare) {
+          continue;
+        }
+        if (colorId !== NO_COLOR_ID) {
+          visitPart(itemKey, colorId, quantity);
+        } else if (depth < MAX_NESTING_DEPTH) {
+          visitContainer(itemKey, quantity, depth + 1);
+        }
+      }
+    };
+    visitContainer(containerKey, 1, 1);
   }
 
   countAppearances(itemKey: number): number {

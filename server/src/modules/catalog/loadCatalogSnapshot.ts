@@ -62,7 +62,7 @@ function toCatalogEntry(
     item: { id, type, number, name, theme, year, pieces, imageUrl },
     isListed: row.isListed,
     subthemes: row.subthemes && internString(row.subthemes),
-    moldGroupKey: row.moldGroupKey,
+    moldGroupKey: row.moldGroupKey ?? row.itemKey,
     colorVariants,
     contents: row.contents && Int32Array.from(row.contents),
   };

@@ -1,35 +1,30 @@
 import type { CatalogSnapshot } from '../catalog/catalogSnapshot';
 import type { ItemSummary } from '../catalog/schemas';
-import { INVENTORY_ROW_LENGTH, InventoryCache } from './InventoryCache';
 
 type QuantityByColorId = Map<number, number>;
 
 /** The owned quantities of `trackedParts`, by color. Mold variants share one quantity. */
 export class PartStock {
-  private readonly inventories: InventoryCache;
-  private readonly quantitiesByMoldGroupIndex = new Map<number, QuantityByColorId>();
+  private readonly quantitiesByMoldGroupKey = new Map<number | undefined, QuantityByColorId>();
 
-  constructor(catalog: CatalogSnapshot, trackedParts: ItemSummary[]) {
-    this.inventories = InventoryCache.getForSnapshot(catalog);
+  constructor(
+    private readonly catalog: CatalogSnapshot,
+    trackedParts: ItemSummary[],
+  ) {
     for (const part of trackedParts) {
-      this.quantitiesByMoldGroupIndex.set(this.inventories.getMoldGroupIndex(part), new Map());
+      this.quantitiesByMoldGroupKey.set(catalog.getMoldGroupKey(part.id), new Map());
     }
   }
 
   addPart(part: ItemSummary, colorId: number, quantity: number): void {
-    this.addQuantity(this.inventories.getMoldGroupIndex(part), colorId, quantity);
+    addQuantity(this.findQuantities(part), colorId, quantity);
   }
 
   /** Adds every part of one set or minifig. */
   addInventory(item: ItemSummary): void {
-    const inventory = this.inventories.getInventory(item);
-    for (let offset = 0; offset < inventory.length; offset += INVENTORY_ROW_LENGTH) {
-      this.addQuantity(
-        inventory[offset] ?? 0,
-        inventory[offset + 1] ?? 0,
-        inventory[offset + 2] ?? 0,
-      );
-    }
+    this.catalog.forEachContainedPart(item.id, ({ moldGroupKey }, colorId, quantity) =>
+      addQuantity(this.quantitiesByMoldGroupKey.get(moldGroupKey), colorId, quantity),
+    );
   }
 
   /** Removes up to `maxQuantity` pieces of one color, and returns how many it removed. */
@@ -48,11 +43,15 @@ export class PartStock {
   }
 
   private findQuantities(part: ItemSummary): QuantityByColorId | undefined {
-    return this.quantitiesByMoldGroupIndex.get(this.inventories.getMoldGroupIndex(part));
+    return this.quantitiesByMoldGroupKey.get(this.catalog.getMoldGroupKey(part.id));
   }
+}
 
-  private addQuantity(moldGroupIndex: number, colorId: number, quantity: number): void {
-    const quantities = this.quantitiesByMoldGroupIndex.get(moldGroupIndex);
-    quantities?.set(colorId, (quantities.get(colorId) ?? 0) + quantity);
-  }
+/** `quantities` is undefined for a part that is not tracked. */
+function addQuantity(
+  quantities: QuantityByColorId | undefined,
+  colorId: number,
+  quantity: number,
+): void {
+  quantities?.set(colorId, (quantities.get(colorId) ?? 0) + quantity);
 }

@@ -22,10 +22,12 @@ export function convertSales(
   targetCurrency: string,
   rateTable: RateTable,
 ): Sale[] {
-  return sales.flatMap((sale) => {
-    const amount = convertPrice(sale, targetCurrency, rateTable);
-    return amount === null ? [] : { ...sale, amount, currency: targetCurrency };
-  });
+  return sales
+    .map((sale) => {
+      const amount = convertPrice(sale, targetCurrency, rateTable);
+      return amount === null ? null : { ...sale, amount, currency: targetCurrency };
+    })
+    .filter((sale) => sale !== null);
 }
 
 export function getSortedAmounts(sales: readonly Sale[]): number[] {

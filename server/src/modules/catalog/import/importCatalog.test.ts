@@ -66,7 +66,7 @@ describe('derived fields', () => {
     });
 
     const [brickGroup, platesGroup, printGroup] = ['3001', '3023', '3710'].map((number) =>
-      catalog.getSnapshot().getMoldGroupId(createItemId('part', number)),
+      catalog.getSnapshot().getMoldGroupKey(createItemId('part', number)),
     );
     expect(platesGroup).toBe(brickGroup);
     expect(printGroup).not.toBe(brickGroup);
