@@ -32,7 +32,7 @@ export async function listRateCurrencies(executor: QueryExecutor): Promise<strin
   return currencies.length === 0 ? [] : [...new Set([BASE_CURRENCY, ...currencies])].sort();
 }
 
-export function listDatedRates(executor: QueryExecutor, currency: string): Promise<DatedRate[]> {
+function listDatedRates(executor: QueryExecutor, currency: string): Promise<DatedRate[]> {
   return executor
     .select({
       date: exchangeRates.rateDate,
