@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
@@ -42,6 +43,10 @@ export function useCatalogItem(itemId: string | undefined) {
   );
   const isBagCodeItem = bagCode?.item.id === itemId;
   const knownSummary = loadedSummary ?? (isBagCodeItem ? bagCode?.item : bagCode?.boxedSet);
+  const counterparts = useMemo(
+    () => item?.counterparts ?? compact([isBagCodeItem ? bagCode?.boxedSet : bagCode?.item]),
+    [item, bagCode, isBagCodeItem],
+  );
 
   const setIndex = useSetIndex(needsFallback && !knownSummary);
   const summary = knownSummary ?? setIndex.sets?.find((set) => set.item.id === itemId)?.item;
@@ -50,6 +55,8 @@ export function useCatalogItem(itemId: string | undefined) {
     item,
     summary,
     valueRanges: item?.valueRanges ?? (isBagCodeItem ? bagCode?.valueRanges : undefined),
+    series: item ? item.series : bagCode?.series,
+    counterparts,
     /** The time at which `item` was stored, if it replaces a failed request. */
     cachedAt: getCachedAt(item),
     isError: query.isError && !setIndex.isLoading,

@@ -14,6 +14,8 @@ interface ChipProps {
   leading?: ReactNode;
   /** `chevron-down` for a chip that opens a sheet, `close` for one that clears a filter. */
   trailingIcon?: IconName;
+  /** Shows `icon` alone. */
+  isLabelHidden?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   leading,
   trailingIcon,
+  isLabelHidden = false,
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
@@ -37,15 +40,17 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon ? <Icon name={icon} size={16} color={color} /> : leading}
-        <AppText
-          variant="bodySmall"
-          weight={isSelected ? 'bold' : 'semibold'}
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        {!isLabelHidden && (
+          <AppText
+            variant="bodySmall"
+            weight={isSelected ? 'bold' : 'semibold'}
+            color={color}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
       </View>
     </ScalePressable>
@@ -53,7 +58,12 @@ export function Chip({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  touchTarget: { justifyContent: 'center', maxWidth: 260, minHeight: SIZE.touchTarget },
+  touchTarget: {
+    justifyContent: 'center',
+    minWidth: SIZE.touchTarget,
+    maxWidth: 260,
+    minHeight: SIZE.touchTarget,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -56,7 +56,7 @@ test('request states', async ({ page, api, device, network, captureScene }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await device.goOffline();
   await page.getByRole('button', { name: /Barad/ }).first().click();
-  await expect(page.getByText('More when you reconnect')).toBeVisible();
+  await expect(page.getByText('Value and contents')).toBeVisible();
   await captureScene('offline');
 
   await page.goto(`/items/${(await api.findItem('3001')).id}`);

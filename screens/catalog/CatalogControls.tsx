@@ -106,7 +106,8 @@ export function CatalogControls({ filters, results, onChange }: CatalogControlsP
         />
         <Chip
           icon="swap-vertical"
-          label={isSorted ? sortLabel : 'Sort'}
+          label={sortLabel}
+          isLabelHidden={!isSorted}
           accessibilityLabel={`Sort by: ${sortLabel}`}
           isSelected={isSorted}
           onPress={sortSheet.open}

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { AccountButton } from '@/components/account/AccountButton';
+import { ListCard } from '@/components/cards/ListCard';
+import { ListRow } from '@/components/cards/ListRow';
 import { ConnectionBanner } from '@/components/catalog/ConnectionBanner';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { Column } from '@/components/layout/Column';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -39,7 +40,7 @@ const TITLE_SCROLL_OFFSET = 100;
 
 /** Shows what is known at once, and the rest when the full item has loaded. */
 export function ItemDetail({ summary, request, initialColorId }: ItemDetailProps) {
-  const { item, valueRanges, cachedAt, isError, refetch } = request;
+  const { item, valueRanges, series, counterparts, cachedAt, isError, refetch } = request;
   const [isTitleShown, setIsTitleShown] = useState(false);
   const [selectedColorId, setSelectedColorId] = useState(initialColorId);
   const colorVariant = item?.colorVariants.find(({ colorId }) => colorId === selectedColorId);
@@ -85,18 +86,19 @@ export function ItemDetail({ summary, request, initialColorId }: ItemDetailProps
           )}
           {valueRanges && <ValuePanel item={summary} valueRanges={valueRanges} />}
           {!item && !isError && <ListSkeleton rowCount={4} />}
-          <OwnedCopies item={summary} counterparts={item?.counterparts} />
+          <OwnedCopies item={summary} counterparts={counterparts} />
+          <RelatedLinks series={series} counterparts={counterparts} />
           {!valueRanges && isError && (
-            <EmptyState
-              isCompact
-              icon="cloud-offline-outline"
-              title="More when you reconnect"
-              message="This item's value and contents aren't saved on this phone yet."
-            />
+            <ListCard>
+              <ListRow
+                icon="cloud-offline-outline"
+                title="Value and contents"
+                subtitle="Not saved on this phone yet. They appear when you reconnect."
+              />
+            </ListCard>
           )}
           {item && (
             <>
-              <RelatedLinks item={item} />
               {item.type === 'set' && item.contents.length > 0 && (
                 <PartCoverageCard setId={item.id} name={item.name} />
               )}

@@ -176,6 +176,17 @@ describe('when the detail cannot be loaded', () => {
     expect(await screen.findByRole('button', { name: /Add copy/ })).toBeOnTheScreen();
   });
 
+  it('links a boxed set to its figure from the bag code table', async () => {
+    const entry = buildBagCodeEntry('6472866', 'Film Noir Detective');
+    const app = await renderWithFailingDetail(entry.boxedSet, (server) =>
+      server.setResponse('GET /catalog/bag-codes', { items: [entry] }),
+    );
+
+    await userEvent.press(await screen.findByText('Also listed as a minifigure'));
+
+    expect(app.getUrl()).toBe(`/items/${entry.item.id}`);
+  });
+
   it('shows a figure from the bag code table', async () => {
     const entry = buildBagCodeEntry('6472866', 'Film Noir Detective');
 

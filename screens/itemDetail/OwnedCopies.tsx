@@ -18,7 +18,7 @@ import { DetailSection } from './DetailSection';
 interface OwnedCopiesProps {
   item: ItemSummary;
   /** Copies of a figure's boxed set, or of a boxed set's figure, are listed too. */
-  counterparts: ItemSummary[] | undefined;
+  counterparts: ItemSummary[];
 }
 
 const PREVIEW_COPY_COUNT = 5;
@@ -28,7 +28,7 @@ export function OwnedCopies({ item, counterparts }: OwnedCopiesProps) {
   const { findColor } = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
   const copies = useMemo(() => {
-    const itemIds = [item, ...(counterparts ?? [])].map(({ id }) => id);
+    const itemIds = [item, ...counterparts].map(({ id }) => id);
     const itemCopies = allCopies.filter(({ itemId }) => itemIds.includes(itemId));
     return sortBy(itemCopies, [({ itemId }) => itemIds.indexOf(itemId), 'createdAt']);
   }, [allCopies, item, counterparts]);

@@ -5,11 +5,13 @@ import { ListCard } from '@/components/cards/ListCard';
 import { ListRow } from '@/components/cards/ListRow';
 import { openItemDetail } from '@/components/catalog/openItemDetail';
 import { SIZE } from '@/components/theme';
-import type { CatalogItem } from '@/redux/api/generated/studshelfApi';
+import type { CatalogItemRequest } from '@/hooks/useCatalogItem';
 import { formatItemTitle } from '@/utils/itemLabels';
 
+type RelatedLinksProps = Pick<CatalogItemRequest, 'series' | 'counterparts'>;
+
 /** A collectable figure's series checklist, and its other entry in the catalog. */
-export function RelatedLinks({ item: { series, counterparts } }: { item: CatalogItem }) {
+export function RelatedLinks({ series, counterparts }: RelatedLinksProps) {
   if (!series && counterparts.length === 0) {
     return null;
   }

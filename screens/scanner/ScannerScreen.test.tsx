@@ -43,9 +43,9 @@ function renderScanner(options: Parameters<typeof renderScreen>[1] = {}) {
   });
 }
 
-async function scanCode(data: string) {
+async function scanCode(data: string, raw?: string) {
   const camera = await screen.findByTestId('camera');
-  await act(() => camera.props.onBarcodeScanned({ data }));
+  await act(() => camera.props.onBarcodeScanned({ data, raw }));
 }
 
 async function pressButton(name: string | RegExp) {
@@ -68,9 +68,8 @@ describe('a scan', () => {
 
   it("matches Android's raw text rather than its display value", async () => {
     await renderScanner();
-    const camera = await screen.findByTestId('camera');
 
-    await act(() => camera.props.onBarcodeScanned({ raw: '6472866', data: '647-2866' }));
+    await scanCode('647-2866', '6472866');
 
     expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
   });

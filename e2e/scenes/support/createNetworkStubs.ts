@@ -6,7 +6,7 @@ export type NetworkStubs = ReturnType<typeof createNetworkStubs>;
 
 /** Overrides API responses. A `pathname` string matches exactly, without the query. */
 export function createNetworkStubs(page: Page, apiUrl: string) {
-  function intercept(pathname: string | RegExp, handleRoute: (route: Route) => unknown) {
+  function interceptRequests(pathname: string | RegExp, handleRoute: (route: Route) => unknown) {
     const isMatch = (url: URL) =>
       url.origin === apiUrl &&
       (typeof pathname === 'string' ? url.pathname === pathname : pathname.test(url.pathname));
@@ -15,16 +15,16 @@ export function createNetworkStubs(page: Page, apiUrl: string) {
 
   return {
     /** Leaves requests pending: the loading state. */
-    suspendRequests: (pathname: string | RegExp) => intercept(pathname, () => undefined),
+    suspendRequests: (pathname: string | RegExp) => interceptRequests(pathname, () => undefined),
 
     failRequests: (pathname: string | RegExp, status = 500, code = 'internal_error') =>
-      intercept(pathname, (route) =>
+      interceptRequests(pathname, (route) =>
         route.fulfill({ status, headers: CORS_HEADERS, json: { error: { code, message: code } } }),
       ),
 
     /** Replaces the server's JSON body with the result of `transformBody`. */
     transformResponses: (pathname: string | RegExp, transformBody: (body) => object) =>
-      intercept(pathname, async (route) => {
+      interceptRequests(pathname, async (route) => {
         const headers = { ...route.request().headers(), 'if-none-match': '' };
         const response = await route.fetch({ headers });
         await route.fulfill({ headers: CORS_HEADERS, json: transformBody(await response.json()) });
