@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { ShelfIllustration } from '@/components/artwork/ShelfIllustration';
@@ -20,6 +20,10 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+// On a shorter screen the full-size illustration would push the buttons out of view.
+const SHORT_SCREEN_HEIGHT = 760;
+const SHORT_SCREEN_SCALE = 0.6;
+
 export function EmptyState({
   title,
   titleSuffix,
@@ -28,9 +32,10 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps) {
+  const scale = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SCALE : 1;
   return (
     <Animated.View entering={FadeIn.duration(200)} style={styles.state}>
-      <ShelfIllustration icon={icon} size={isCompact ? 140 : 220} />
+      <ShelfIllustration icon={icon} size={(isCompact ? 140 : 220) * scale} />
       <View style={styles.texts}>
         <AppText role="heading" variant="title2" align="center">
           {title}
