@@ -49,6 +49,18 @@ test('reports the last page at the end of the document', async ({ page }) => {
     .toEqual({ type: 'page', pageNumber: pageCount, pageCount });
 });
 
+test('allows WebAssembly, which decodes JPEG 2000 images', async ({ page }) => {
+  await openPdf(page, await readFile(SAMPLE_PDF_PATH));
+
+  // A script element is subject to the page's policy, and `page.evaluate` is not.
+  await page.addScriptTag({
+    content: `WebAssembly.compile(new Uint8Array([0, 97, 115, 109, 1, 0, 0, 0]))
+      .then(() => { document.title = 'compiled'; });`,
+  });
+
+  await expect(page).toHaveTitle('compiled');
+});
+
 test('reports a damaged file', async ({ page }) => {
   const messages = await openPdf(page, Buffer.from('%PDF-1.4 truncated'));
 

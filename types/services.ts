@@ -80,8 +80,11 @@ export interface PhotoPicker {
 }
 
 export interface PhotoResizer {
-  /** Resolves with a JPEG. Rejects when the device cannot decode `photo`. */
-  resizePhoto(photo: Pick<PickedPhoto, 'uri' | 'name'>, maxLongEdge: number): Promise<PickedPhoto>;
+  /** Resolves with a PNG for a PNG, else with a JPEG. Rejects when the device cannot decode `photo`. */
+  resizePhoto(
+    photo: { uri: string; name: string; mimeType?: string },
+    maxLongEdge: number,
+  ): Promise<PickedPhoto>;
 }
 
 export interface DocumentPicker {

@@ -42,3 +42,9 @@ it('keeps its change handler when the parent renders again', () => {
 
   expect(getChangeHandler()).toBe(firstHandler);
 });
+
+it('ignores the time of day in its value', () => {
+  render(<DeviceDatePicker {...buildProps()} value={new Date(2026, 0, 31, 14, 30)} />);
+
+  expect(DateTimePicker.mock.lastCall[0].value).toEqual(DATE);
+});

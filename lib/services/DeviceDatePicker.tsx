@@ -1,4 +1,5 @@
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import { startOfDay } from 'date-fns';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -6,7 +7,7 @@ import type { DatePickerProps } from '@/types/services';
 
 /** A dialog on Android and an inline calendar on iOS. */
 export function DeviceDatePicker(props: DatePickerProps) {
-  // Android reopens its dialog whenever `onChange` changes, so that callback must be stable.
+  // Android reopens its dialog whenever `onChange` or `value` changes, so both must be stable.
   const latestProps = useRef(props);
   useLayoutEffect(() => {
     latestProps.current = props;
@@ -24,7 +25,7 @@ export function DeviceDatePicker(props: DatePickerProps) {
     <DateTimePicker
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={props.value}
+      value={startOfDay(props.value)}
       maximumDate={props.maximumDate}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}

@@ -1,6 +1,9 @@
 import * as Sentry from '@sentry/react-native';
+import { Platform } from 'react-native';
 
 import { createCrashReporter } from './crashReporter';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 const DSN = 'https://key@sentry.example.com/1';
 
@@ -32,6 +35,14 @@ it('sends an error with the user id', async () => {
   const sentText = await readSentText();
   expect(sentText).toContain('render failed');
   expect(sentText).toContain('"user":{"id":"user-1"}');
+});
+
+it('names the app version and the platform', async () => {
+  const { reporter, readSentText } = startReporter(DSN);
+
+  reporter.reportError(new Error('render failed'));
+
+  expect(await readSentText()).toContain(`"release":"studshelf@1.2.3","dist":"${Platform.OS}"`);
 });
 
 it('sends a failed synchronization with its record type and error code', async () => {

@@ -1,4 +1,6 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { scrubCrashEvent } from '@/lib/services/scrubCrashEvent';
 import type { CrashReporter } from '@/types/services';
@@ -10,6 +12,9 @@ export function createCrashReporter(dsn: string | undefined): CrashReporter {
       dsn,
       // The native transport stores events while offline and bypasses `beforeSend`.
       enableNative: false,
+      // Only the native SDK would detect these.
+      release: `studshelf@${Constants.expoConfig?.version}`,
+      dist: Platform.OS,
       enableAutoSessionTracking: false,
       sendClientReports: false,
       sendDefaultPii: false,

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import * as FileSystem from 'expo-file-system/legacy';
 
 import type { FileStorage } from '@/types/services';
@@ -43,14 +44,8 @@ export const fileStorage: FileStorage = {
 
   async downloadTemporaryFile({ url, headers, fileName }) {
     const uri = await createTemporaryUri(fileName);
-    const { status } = await FileSystem.downloadAsync(url, uri, {
-      headers,
-      sessionType: FileSystem.FileSystemSessionType.FOREGROUND,
-    });
-    if (status >= 300) {
-      await deleteUri(uri);
-      throw new Error(`download of ${fileName} failed with status ${status}`);
-    }
+    // On Android the legacy download never settles when the connection is lost during the body.
+    await File.downloadFileAsync(url, new File(uri), { headers, idempotent: true });
     return uri;
   },
 };

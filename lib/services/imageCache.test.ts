@@ -1,7 +1,12 @@
+import { deleteAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 import { imageCache } from './imageCache';
 
+jest.mock('expo-file-system/legacy', () => ({
+  cacheDirectory: 'file:///cache/',
+  deleteAsync: jest.fn(),
+}));
 jest.mock('expo-image', () => ({
   Image: { prefetch: jest.fn(), clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
@@ -28,4 +33,10 @@ it('clears both caches', async () => {
 
   expect(Image.clearMemoryCache).toHaveBeenCalled();
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+it('deletes the copies of picked photos', async () => {
+  await imageCache.clearImages();
+
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/ImagePicker', { idempotent: true });
 });

@@ -1,6 +1,10 @@
+import { cacheDirectory, deleteAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 import type { ImageCache } from '@/types/services';
+
+// Picking, resizing and (on iOS) uploading each leave a copy of the user's file in one of these.
+const FILE_COPY_DIRECTORIES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator', 'uploads'];
 
 export const imageCache: ImageCache = {
   async prefetchImages(urls, headers) {
@@ -10,6 +14,12 @@ export const imageCache: ImageCache = {
     }
   },
   async clearImages() {
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await Promise.all([
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+      ...FILE_COPY_DIRECTORIES.map((directory) =>
+        deleteAsync(`${cacheDirectory}${directory}`, { idempotent: true }),
+      ),
+    ]);
   },
 };

@@ -1,27 +1,54 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-import { networkMonitor } from './networkMonitor';
+import { networkMonitor, OFFLINE_POLL_INTERVAL_MS } from './networkMonitor';
 
 jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: false }),
+  getNetworkStateAsync: jest.fn(),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
-it('reports the current state on subscribing', async () => {
-  expect(await new Promise((resolve) => networkMonitor.subscribe(resolve))).toBe(false);
-});
-
-it('counts a local network without internet access as online', () => {
+async function subscribeInState(state) {
   const listener = jest.fn();
-  networkMonitor.subscribe(listener);
+  getNetworkStateAsync.mockResolvedValue(state);
+  const unsubscribe = networkMonitor.subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  return { listener, unsubscribe };
+}
 
-  addNetworkStateListener.mock.lastCall[0]({ isConnected: true, isInternetReachable: false });
+it.each([
+  [{ isConnected: false, isInternetReachable: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, true],
+  [{ isConnected: false, isInternetReachable: true }, true],
+])('reports the initial state %o as %s', async (state, expectedIsOnline) => {
+  const { listener } = await subscribeInState(state);
 
-  expect(listener).toHaveBeenCalledWith(true);
+  expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
 });
 
-it('removes its native listener on unsubscribing', () => {
-  networkMonitor.subscribe(jest.fn())();
+it('reports a native event', async () => {
+  const { listener } = await subscribeInState({ isConnected: true });
+
+  addNetworkStateListener.mock.lastCall[0]({ isConnected: false });
+
+  expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+it('detects a connection that returns without an event', async () => {
+  const { listener } = await subscribeInState({ isConnected: false });
+
+  getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+  await jest.advanceTimersByTimeAsync(OFFLINE_POLL_INTERVAL_MS);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+it('removes its native listener and timer on unsubscribing', async () => {
+  const { unsubscribe } = await subscribeInState({ isConnected: false });
+
+  unsubscribe();
 
   expect(addNetworkStateListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
+  expect(jest.getTimerCount()).toBe(0);
 });

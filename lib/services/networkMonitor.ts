@@ -2,13 +2,36 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import type { NetworkMonitor } from '@/types/services';
 
+export const OFFLINE_POLL_INTERVAL_MS = 3_000;
+
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    // `isInternetReachable` is not used: the server can be on a network with no internet access.
-    const reportState = ({ isConnected }: NetworkState) => listener(isConnected !== false);
+    let pollTimer: ReturnType<typeof setTimeout> | undefined;
+    let isSubscribed = true;
+
+    function reportState({ isConnected, isInternetReachable }: NetworkState) {
+      if (!isSubscribed) {
+        return;
+      }
+      // A local network may lack internet access, and Android leaves `isConnected` false for a
+      // transport that expo-network does not know, such as USB.
+      const isOnline = isConnected !== false || isInternetReachable === true;
+      listener(isOnline);
+      // Android sends no event when it unblocks a backgrounded app or finishes a slow handover.
+      clearTimeout(pollTimer);
+      pollTimer = isOnline ? undefined : setTimeout(readState, OFFLINE_POLL_INTERVAL_MS);
+    }
+
+    function readState() {
+      void getNetworkStateAsync().then(reportState);
+    }
 
     const subscription = addNetworkStateListener(reportState);
-    void getNetworkStateAsync().then(reportState);
-    return () => subscription.remove();
+    readState();
+    return () => {
+      isSubscribed = false;
+      clearTimeout(pollTimer);
+      subscription.remove();
+    };
   },
 };

@@ -4,11 +4,12 @@ import { createPhotoResizer } from './photoResizer';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
-async function resizePhotoOfSize(size) {
-  const image = { ...size, release: jest.fn(), saveAsync: async () => ({ uri: 'file:///saved' }) };
+async function resizePhotoOfSize(size, mimeType = 'image/heic') {
+  const saveAsync = async ({ format }) => ({ uri: `file:///saved.${format}` });
+  const image = { ...size, release: jest.fn(), saveAsync };
   const context = {
     renderAsync: async () => image,
     release: jest.fn(),
@@ -16,7 +17,7 @@ async function resizePhotoOfSize(size) {
   };
   ImageManipulator.manipulate.mockReturnValue(context);
   const resizer = createPhotoResizer(async () => 500);
-  const photo = await resizer.resizePhoto({ uri: 'file:///a.heic', name: 'a.heic' }, 2048);
+  const photo = await resizer.resizePhoto({ uri: 'file:///a', name: 'a', mimeType }, 2048);
   return { photo, resizeCalls: context.resize.mock.calls };
 }
 
@@ -34,5 +35,15 @@ it('does not enlarge a small photo', async () => {
 it('describes the saved JPEG', async () => {
   const { photo } = await resizePhotoOfSize({ width: 800, height: 600 });
 
-  expect(photo).toMatchObject({ uri: 'file:///saved', mimeType: 'image/jpeg', sizeBytes: 500 });
+  expect(photo).toMatchObject({
+    uri: 'file:///saved.jpeg',
+    mimeType: 'image/jpeg',
+    sizeBytes: 500,
+  });
+});
+
+it('keeps the format of a PNG, which may be transparent', async () => {
+  const { photo } = await resizePhotoOfSize({ width: 800, height: 600 }, 'image/png');
+
+  expect(photo).toMatchObject({ uri: 'file:///saved.png', mimeType: 'image/png' });
 });

@@ -16,14 +16,17 @@ export function createPhotoResizer(getSizeBytes: (uri: string) => Promise<number
         image.release();
         image = await context.resize(size).renderAsync();
       }
+      // Android turns transparent pixels black in a JPEG, and renders are often transparent PNGs.
+      const isPng = photo.mimeType === 'image/png';
       const { uri, width, height } = await image.saveAsync({
-        format: SaveFormat.JPEG,
+        format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
         compress: JPEG_QUALITY,
       });
       image.release();
       context.release();
       const sizeBytes = await getSizeBytes(uri);
-      return { uri, width, height, sizeBytes, name: photo.name, mimeType: 'image/jpeg' };
+      const mimeType = isPng ? 'image/png' : 'image/jpeg';
+      return { uri, width, height, sizeBytes, name: photo.name, mimeType };
     },
   };
 }

@@ -1,17 +1,35 @@
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { shareSheet } from './shareSheet';
+import { shareSheet, SHEET_OPENING_TIMEOUT_MS } from './shareSheet';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers();
+
+const FILE = { uri: 'file:///a.csv', mimeType: 'text/csv', title: 'Export' };
 
 it('shares a file with its MIME type', async () => {
-  await shareSheet.shareFile({ uri: 'file:///a.csv', mimeType: 'text/csv', title: 'Export' });
+  await shareSheet.shareFile(FILE);
 
   expect(shareAsync).toHaveBeenCalledWith('file:///a.csv', {
     mimeType: 'text/csv',
     dialogTitle: 'Export',
   });
+});
+
+it('resolves when the share sheet never reports its dismissal', async () => {
+  shareAsync.mockReturnValueOnce(new Promise(() => undefined));
+
+  const sharePromise = shareSheet.shareFile(FILE);
+  jest.advanceTimersByTime(SHEET_OPENING_TIMEOUT_MS);
+
+  await expect(sharePromise).resolves.toBeUndefined();
+});
+
+it('rejects when the share sheet cannot open', async () => {
+  shareAsync.mockRejectedValueOnce(new Error('file is not readable'));
+
+  await expect(shareSheet.shareFile(FILE)).rejects.toThrow('file is not readable');
 });
 
 it('puts a link in the field that the platform shares', async () => {

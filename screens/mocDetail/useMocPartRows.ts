@@ -3,15 +3,12 @@ import { useMemo } from 'react';
 
 import { usePartCoverage } from '@/hooks/usePartCoverage';
 import type { MocDetail, MocPart } from '@/redux/api/generated/studshelfApi';
+import { getPartKey } from '@/utils/partQuantities';
 
 export interface MocPartListRow extends MocPart {
   key: string;
   /** Undefined for a guest, and until the part coverage has loaded. */
   missingQuantity: number | undefined;
-}
-
-function getPartKey(itemId: string, colorId: number | null): string {
-  return `${itemId} ${colorId}`;
 }
 
 /** Returns the MOC's parts, most numerous first, with how many of each the user lacks. */
