@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { expect, test } from './support/fixtures';
 import { addPhotos, pickFiles, SAMPLE_MOC_DIRECTORY } from './support/photos';
+import { publishMoc } from './support/publishMoc';
 
 const createTitle = () => `Crane ${randomUUID().slice(0, 8)}`;
 const getPublishSwitch = (page) => page.getByRole('switch', { name: 'Publish to the gallery' });
@@ -119,4 +120,15 @@ test('closing the editor with unsaved changes asks first', async ({ page, accoun
   await page.getByRole('button', { name: 'Keep editing' }).click();
 
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half written');
+});
+
+test('Edit on the detail returns to the editor that opened it', async ({ page, account }) => {
+  const { id } = await publishMoc(account, { title: createTitle() });
+  await page.goto(`/my-mocs/${id}`);
+  await page.getByRole('textbox', { name: 'Description' }).fill('Half written');
+
+  await page.getByRole('button', { name: 'View MOC' }).click();
+  await page.getByRole('button', { name: 'Edit' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue('Half written');
 });

@@ -7,7 +7,7 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|server)\//;
 
 const [exportDirectory] = process.argv.slice(2);
 const readJson = (file) => JSON.parse(readFileSync(path.join(exportDirectory, file), 'utf8'));
-const getMegabytes = (file) => statSync(path.join(exportDirectory, file)).size / 1024 ** 2;
+const getMegabytes = (file) => statSync(path.join(exportDirectory, file)).size / 1_000_000;
 
 for (const [platform, { bundle, assets }] of Object.entries(
   readJson('metadata.json').fileMetadata,

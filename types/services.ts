@@ -94,6 +94,7 @@ export interface DocumentPicker {
 
 export interface ImageCache {
   prefetchImages(urls: string[], headers?: Record<string, string>): Promise<void>;
+  /** Also deletes the copies of picked files. */
   clearImages(): Promise<void>;
 }
 

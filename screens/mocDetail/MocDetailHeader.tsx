@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/primitives/IconButton';
 import { useTheme } from '@/components/theme';
+import { useOpenMocRoute } from '@/hooks/useOpenMocRoute';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import type { MocDetail } from '@/redux/api/generated/studshelfApi';
@@ -23,6 +23,7 @@ export function MocDetailHeader({ moc, isOverPhoto, onOpenMenu }: MocDetailHeade
   const { shareSheet, crashReporter } = useServices();
   const { user } = useSession();
   const { id, title, shareUrl, builder } = moc;
+  const openMocRoute = useOpenMocRoute(id);
 
   const buttons = (
     <>
@@ -41,7 +42,7 @@ export function MocDetailHeader({ moc, isOverPhoto, onOpenMenu }: MocDetailHeade
           variant="header"
           icon="create-outline"
           label="Edit"
-          onPress={() => router.push(`/my-mocs/${id}`)}
+          onPress={() => openMocRoute('editor')}
         />
       ) : (
         <IconButton variant="header" icon="ellipsis-horizontal" label="More" onPress={onOpenMenu} />

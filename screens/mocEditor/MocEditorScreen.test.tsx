@@ -161,6 +161,13 @@ describe('publishing', () => {
     expect(await screen.findByText('Add a photo, or turn publishing off.')).toBeOnTheScreen();
   });
 
+  it('is disabled, with the reason, for a MOC that was taken down', async () => {
+    await renderEditor({ takenDownAt: '2026-03-04T12:00:00.000Z' }, { hasPhoto: true });
+
+    expect(await screen.findByText(/^Taken down on/)).toBeOnTheScreen();
+    expect(screen.getByRole('switch')).toBeDisabled();
+  });
+
   it('is not restored by a form that was open while the MOC was unpublished', async () => {
     const { store, save } = await renderEditor({ visibility: 'published' }, { hasPhoto: true });
     await typeInto('Description', 'Edited');
@@ -195,6 +202,17 @@ describe('the parts list', () => {
     await pressButton('Update');
 
     expect((await save()).parts).toEqual([buildPart(4, 5)]);
+  });
+
+  it('says how many parts a merge leaves out at the quantity limit', async () => {
+    await renderEditor({ parts: [buildPart(4, 9999), buildPart(14, 3)] });
+
+    await userEvent.press(await screen.findByText('Yellow · 3001'));
+    await pressButton('Colour: Yellow');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Red' }));
+    await pressButton('Update');
+
+    expect(await screen.findByText(/^3 parts left out/)).toBeOnTheScreen();
   });
 
   it('changes a quantity in place', async () => {

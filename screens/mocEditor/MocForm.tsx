@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/forms/TextField';
@@ -7,14 +7,11 @@ import { Row } from '@/components/layout/Row';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PhotoStrip } from '@/components/media/PhotoStrip';
 import { Button } from '@/components/primitives/Button';
-import { IconButton } from '@/components/primitives/IconButton';
 import { ConfirmationSheet } from '@/components/sheets/ConfirmationSheet';
 import { DiscardChangesSheet } from '@/components/sheets/DiscardChangesSheet';
 import { SyncFailureNotice } from '@/components/sync/SyncFailureNotice';
-import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
-import { selectSyncStatus } from '@/redux/selectors/syncStatus';
 import type { Moc } from '@/types/records';
 import { getTextFieldProps } from '@/utils/formValidation';
 
@@ -23,25 +20,12 @@ import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH } from './mocFormValues';
 import { PartsField } from './parts/PartsField';
 import { PartsOverlays } from './parts/PartsOverlays';
 import { useMocForm } from './useMocForm';
+import { ViewMocButton } from './ViewMocButton';
 import { VisibilityCard } from './VisibilityCard';
 
 interface MocFormProps {
   initialMoc: Moc | undefined;
   moc: Moc | undefined;
-}
-
-/** The MOC's page shows the server's version, so the button waits for pending changes. */
-function ViewMocButton({ mocId }: { mocId: string }) {
-  const isSynced = useAppSelector((state) => selectSyncStatus(state, 'moc', mocId) === 'synced');
-  return (
-    <IconButton
-      variant="header"
-      icon="eye-outline"
-      label="View MOC"
-      isDisabled={!isSynced}
-      onPress={() => router.push(`/mocs/${mocId}`)}
-    />
-  );
 }
 
 export function MocForm({ initialMoc, moc }: MocFormProps) {
@@ -74,6 +58,8 @@ export function MocForm({ initialMoc, moc }: MocFormProps) {
 
   return (
     <View style={styles.fill}>
+      {/* The iOS back swipe would close the whole editor instead of the parts view. */}
+      <Stack.Screen options={{ gestureEnabled: !partsEditor.isCoveringForm }} />
       {/* The form stays mounted under a full-screen parts view, which keeps its scroll position. */}
       <View style={styles.fill} aria-hidden={partsEditor.isCoveringForm}>
         <FormLayout header={header} footer={footer}>
@@ -96,15 +82,6 @@ export function MocForm({ initialMoc, moc }: MocFormProps) {
           <PhotoStrip draft={photoDraft} />
           <PartsField editor={partsEditor} />
           <InstructionStrip draft={instructionDraft} />
-          {moc && instructionDraft.files.length > 0 && !instructionDraft.isDirty && (
-            <Button
-              label="View instructions"
-              icon="book-outline"
-              variant="secondary"
-              size="small"
-              onPress={() => router.push(`/mocs/${moc.id}/instructions`)}
-            />
-          )}
           <VisibilityCard
             moc={moc}
             visibility={values.visibility}

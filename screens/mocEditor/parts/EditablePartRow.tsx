@@ -5,7 +5,6 @@ import { Stepper } from '@/components/forms/Stepper';
 import type { Color } from '@/redux/api/generated/studshelfApi';
 import type { MocPart } from '@/types/records';
 import { joinDetails } from '@/utils/joinDetails';
-import { getMocPartKey } from '@/utils/mocParts';
 
 import { MAX_PART_QUANTITY } from '../mocFormValues';
 
@@ -13,14 +12,14 @@ interface EditablePartRowProps {
   part: MocPart;
   color: Color | undefined;
   onEdit: (part: MocPart) => void;
-  onReplace: (key: string, part: MocPart) => void;
+  onQuantityChange: (part: MocPart, quantity: number) => void;
 }
 
 export const EditablePartRow = memo(function EditablePartRow({
   part,
   color,
   onEdit,
-  onReplace,
+  onQuantityChange,
 }: EditablePartRowProps) {
   return (
     <PartRow
@@ -32,7 +31,7 @@ export const EditablePartRow = memo(function EditablePartRow({
           label={`quantity of ${joinDetails([part.item.name, color?.name])}`}
           value={part.quantity}
           maximum={MAX_PART_QUANTITY}
-          onChange={(quantity) => onReplace(getMocPartKey(part), { ...part, quantity })}
+          onChange={(quantity) => onQuantityChange(part, quantity)}
         />
       }
     />

@@ -25,7 +25,7 @@ export function PartsField({ editor }: { editor: PartsEditor }) {
             part={part}
             color={findColor(part.colorId)}
             onEdit={editor.editPart}
-            onReplace={editor.replacePart}
+            onQuantityChange={editor.setQuantity}
           />
         ))}
         {parts.length > 0 && (

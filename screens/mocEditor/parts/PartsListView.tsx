@@ -32,7 +32,7 @@ interface PartsListViewProps {
 }
 
 export function PartsListView({ editor, listName }: PartsListViewProps) {
-  const { parts, listView, editPart, replacePart } = editor;
+  const { parts, listView, editPart, setQuantity } = editor;
   const { findColor } = useColors();
   const contentStyle = usePageContentStyle({ hasFooter: true });
   const menuSheet = useDisclosure();
@@ -59,11 +59,11 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
           part={part}
           color={findColor(part.colorId)}
           onEdit={editPart}
-          onReplace={replacePart}
+          onQuantityChange={setQuantity}
         />
       </CardSegment>
     ),
-    [lastIndex, findColor, editPart, replacePart],
+    [lastIndex, findColor, editPart, setQuantity],
   );
 
   const header = (

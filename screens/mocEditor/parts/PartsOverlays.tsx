@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ItemPickerSheet } from '@/components/catalog/ItemPickerSheet';
 import { PartsImport } from '@/components/imports/PartsImport';
@@ -14,10 +15,17 @@ interface PartsOverlaysProps {
 
 /** The views and sheets that the parts editor opens above the form. */
 export function PartsOverlays({ editor, listName }: PartsOverlaysProps) {
-  const { importView, itemPicker, editedPart } = editor;
+  const { importView, itemPicker, editedPart, isCoveringForm } = editor;
+  // A covered text field would keep the focus and receive the typing.
+  useEffect(() => {
+    if (isCoveringForm) {
+      Keyboard.dismiss();
+    }
+  }, [isCoveringForm]);
+
   return (
     <>
-      {editor.isCoveringForm && (
+      {isCoveringForm && (
         <View style={StyleSheet.absoluteFill}>
           {importView.isOpen ? (
             <PartsImport

@@ -4,7 +4,7 @@ import { useToast } from '@/components/feedback/ToastProvider';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 import type { MocPart } from '@/types/records';
-import { getMocPartKey, mergeMocParts } from '@/utils/mocParts';
+import { countPieces, getMocPartKey, mergeMocParts } from '@/utils/mocParts';
 import { formatCount, formatNumber } from '@/utils/numbers';
 
 import { MAX_PART_QUANTITY, MAX_PART_ROW_COUNT } from '../mocFormValues';
@@ -30,12 +30,11 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
   const itemPicker = useDisclosure();
   const [editedPart, setEditedPart] = useState<EditedPart | null>(null);
 
-  const replacePart = useCallback(
-    (key: string, replacement: MocPart) =>
+  const setQuantity = useCallback(
+    (changedPart: MocPart, quantity: number) =>
       updateParts((current) =>
-        mergeMocParts(
-          current.map((part) => (getMocPartKey(part) === key ? replacement : part)),
-          MAX_PART_QUANTITY,
+        current.map((part) =>
+          getMocPartKey(part) === getMocPartKey(changedPart) ? { ...part, quantity } : part,
         ),
       ),
     [updateParts],
@@ -46,30 +45,41 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
     [],
   );
 
-  function removePart(key: string) {
-    updateParts((current) => current.filter((part) => getMocPartKey(part) !== key));
-  }
-
-  /** New rows go to the top, where the form shows them. */
-  function addPart(part: MocPart) {
-    const mergedParts = mergeMocParts([part, ...parts], MAX_PART_QUANTITY);
+  /** Merges equal rows of `nextParts`, and reports any limit that they exceed. */
+  function applyParts(nextParts: MocPart[], successMessage?: string) {
+    const mergedParts = mergeMocParts(nextParts, MAX_PART_QUANTITY);
     if (mergedParts.length > MAX_PART_ROW_COUNT) {
       const message = `A parts list holds at most ${formatNumber(MAX_PART_ROW_COUNT)} rows.`;
       showToast({ tone: 'warning', message });
       return;
     }
     updateParts(() => mergedParts);
+
+    const action = { label: 'Undo', onPress: () => updateParts(() => parts) };
+    const omittedCount = countPieces(nextParts) - countPieces(mergedParts);
+    if (omittedCount > 0) {
+      const message = `${formatCount(omittedCount, 'part')} left out: a row holds at most ${formatNumber(MAX_PART_QUANTITY)}.`;
+      showToast({ tone: 'warning', message, action });
+    } else if (successMessage) {
+      showToast({ message: successMessage, action });
+    }
   }
 
-  function replaceAllParts(nextParts: MocPart[], message: string) {
-    updateParts(() => nextParts);
-    showToast({ message, action: { label: 'Undo', onPress: () => updateParts(() => parts) } });
+  function replacePart(key: string, replacement: MocPart) {
+    applyParts(parts.map((part) => (getMocPartKey(part) === key ? replacement : part)));
+  }
+
+  function removePart(key: string) {
+    applyParts(
+      parts.filter((part) => getMocPartKey(part) !== key),
+      'Row removed',
+    );
   }
 
   function importParts(importedParts: MocPart[]) {
     importView.close();
-    replaceAllParts(
-      mergeMocParts([...parts, ...importedParts], MAX_PART_QUANTITY),
+    applyParts(
+      [...parts, ...importedParts],
       `${formatCount(importedParts.length, 'row')} imported`,
     );
   }
@@ -83,10 +93,12 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
     editedPart,
     setEditedPart,
     editPart,
-    addPart,
+    setQuantity,
+    // New rows go to the top, where the form shows them.
+    addPart: (part: MocPart) => applyParts([part, ...parts]),
     replacePart,
     removePart,
     importParts,
-    clearParts: () => replaceAllParts([], 'Parts list cleared'),
+    clearParts: () => applyParts([], 'Parts list cleared'),
   };
 }
