@@ -3,25 +3,21 @@ import { getErrorMessage } from '@/lib/getErrorMessage';
 import { galleryApi } from '@/redux/api/galleryApi';
 import type { Builder } from '@/redux/api/generated/studshelfApi';
 
-/** Each action reports its outcome in a toast. */
+/** Each action reports a failure in a toast. Its success shows on the screen. */
 export function useBuilderBlocking() {
   const showToast = useToast();
   const [blockUser, blockRequest] = galleryApi.useBlockUserMutation();
   const [unblockUser, unblockRequest] = galleryApi.useUnblockUserMutation();
 
-  function reportOutcome({ error }: { error?: unknown }, successMessage: string): void {
-    showToast(
-      error
-        ? { tone: 'danger', message: getErrorMessage(error) }
-        : { tone: 'success', message: successMessage },
-    );
+  function reportFailure({ error }: { error?: unknown }): void {
+    if (error) {
+      showToast({ tone: 'danger', message: getErrorMessage(error) });
+    }
   }
 
   return {
     isSaving: blockRequest.isLoading || unblockRequest.isLoading,
-    blockBuilder: async ({ id, displayName }: Builder) =>
-      reportOutcome(await blockUser({ userId: id }), `Blocked ${displayName}`),
-    unblockBuilder: async ({ id, displayName }: Builder) =>
-      reportOutcome(await unblockUser({ userId: id }), `Unblocked ${displayName}`),
+    blockBuilder: async ({ id }: Builder) => reportFailure(await blockUser({ userId: id })),
+    unblockBuilder: async ({ id }: Builder) => reportFailure(await unblockUser({ userId: id })),
   };
 }

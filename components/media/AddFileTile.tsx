@@ -33,7 +33,12 @@ export function AddFileTile({ draft, label, icon, onPress }: AddFileTileProps) {
       ) : (
         <Icon name={icon} size={22} color="onSelected" />
       )}
-      <AppText variant={isWide ? 'body' : 'caption'} weight="bold" color="onSelected">
+      <AppText
+        variant={isWide ? 'body' : 'caption'}
+        weight="bold"
+        color="onSelected"
+        style={styles.label}
+      >
         {isWide ? label : 'Add'}
       </AppText>
     </ScalePressable>
@@ -50,6 +55,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.chartUsed,
     backgroundColor: colors.selected,
   },
-  wide: { flex: 1, flexDirection: 'row', gap: SPACING.md, minHeight: 56 },
+  wide: { flex: 1, flexDirection: 'row', gap: SPACING.md, minHeight: 56, padding: SPACING.md },
+  label: { flexShrink: 1 },
   square: { width: FILE_TILE_SIZE, height: FILE_TILE_SIZE, gap: SPACING.xxs },
 }));

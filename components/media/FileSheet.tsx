@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListCard } from '@/components/cards/ListCard';
 import { ListRow } from '@/components/cards/ListRow';
 import { Row } from '@/components/layout/Row';
 import { Button } from '@/components/primitives/Button';
 import { Sheet } from '@/components/sheets/Sheet';
-import { RADIUS } from '@/components/theme';
+import { createStyleHook, RADIUS } from '@/components/theme';
 import type { FileDraft } from '@/hooks/useFileDraft';
 
 import { FilePreview } from './FilePreview';
@@ -21,6 +21,7 @@ const PREVIEW_HEIGHT = 180;
 
 /** Stays open while a file is moved, so that each further step is one tap. */
 export function FileSheet({ draft, storageKey, onView, onClose }: FileSheetProps) {
+  const styles = useStyles();
   const index = draft.files.findIndex((file) => file.storageKey === storageKey);
   const file = draft.files[index];
   if (!file) {
@@ -97,6 +98,11 @@ export function FileSheet({ draft, storageKey, onView, onClose }: FileSheetProps
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { height: PREVIEW_HEIGHT, overflow: 'hidden', borderRadius: RADIUS.card },
-});
+const useStyles = createStyleHook((colors) => ({
+  preview: {
+    height: PREVIEW_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

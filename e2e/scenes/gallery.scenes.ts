@@ -60,10 +60,13 @@ test('detail, parts and instructions', async ({ page, demoAccount, captureScene 
   await page.goBack();
 
   await getButton(page, 'View instructions').click();
-  await page.getByText('PDF', { exact: true }).click();
   await expect(page.getByText(/^Page 1 of/)).toBeVisible();
   await captureScene('instructions-pdf');
-  await page.getByText('Pictures', { exact: true }).click();
+
+  await page.goto('/gallery');
+  await getButton(page, /Tug.* by /).click();
+  await getButton(page, 'View instructions').click();
+  await getButton(page, 'Next page').click();
   await captureScene('instructions-pictures');
 });
 

@@ -83,3 +83,15 @@ test('a refused MOC', async ({ page, account, network, captureScene }) => {
   await page.getByText('Dockside Crane').click();
   await captureScene('editor-failed');
 });
+
+test('a MOC that was taken down', async ({ page, demoAccount, network, captureScene }) => {
+  const takedown = { visibility: 'private', takenDownAt: '2026-03-04T12:00:00.000Z' };
+  await network.transformResponses('/mocs', (body) => ({
+    ...body,
+    records: body.records.map((moc) => ({ ...moc, ...takedown })),
+  }));
+  await page.goto('/mocs');
+  await page.getByText('Gull Rock Lighthouse').click();
+  await page.getByText(/^This MOC broke/).scrollIntoViewIfNeeded();
+  await captureScene('taken-down');
+});

@@ -37,10 +37,12 @@ export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <GalleryTile item={item} />}
       ListHeaderComponent={banner}
-      ListEmptyComponent={placeholder}
+      ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
       ListFooterComponent={
         paging.isFetchingNextPage ? (
-          <GallerySkeleton rowCount={1} />
+          <View style={styles.placeholder}>
+            <GallerySkeleton rowCount={1} />
+          </View>
         ) : (
           <PagingFooter paging={paging} />
         )
@@ -60,6 +62,11 @@ export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.page - TILE_PADDING, paddingVertical: TILE_PADDING },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.page - TILE_PADDING,
+    paddingVertical: TILE_PADDING,
+  },
+  placeholder: { flexGrow: 1, paddingHorizontal: TILE_PADDING },
   banner: { paddingHorizontal: TILE_PADDING, paddingVertical: SPACING.xxs },
 });

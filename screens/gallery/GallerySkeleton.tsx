@@ -29,4 +29,4 @@ export function GallerySkeleton({ rowCount }: { rowCount: number }) {
   );
 }
 
-const styles = StyleSheet.create({ grid: { gap: SPACING.xl, padding: TILE_PADDING } });
+const styles = StyleSheet.create({ grid: { gap: SPACING.xl, paddingVertical: TILE_PADDING } });

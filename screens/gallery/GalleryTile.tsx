@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/layout/Column';
-import { Row } from '@/components/layout/Row';
 import { MediaImage } from '@/components/media/MediaImage';
 import { AppText } from '@/components/primitives/AppText';
 import { ScalePressable } from '@/components/primitives/ScalePressable';
@@ -26,16 +25,16 @@ export const GalleryTile = memo(function GalleryTile({ item }: { item: GalleryIt
         <AppText weight="bold" numberOfLines={2}>
           {title}
         </AppText>
-        <Row gap="sm">
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.builder}>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
             {builder.displayName}
           </AppText>
           {partCount > 0 && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.partCount}>
+            <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {formatCount(partCount, 'part')}
             </AppText>
           )}
-        </Row>
+        </View>
       </Column>
     </ScalePressable>
   );
@@ -45,6 +44,10 @@ const styles = StyleSheet.create({
   tile: { gap: SPACING.sm, padding: TILE_PADDING, paddingBottom: SPACING.section },
   photo: { width: '100%', aspectRatio: 1, borderRadius: RADIUS.card },
   caption: { paddingHorizontal: SPACING.xxs },
-  builder: { flex: 1 },
-  partCount: { maxWidth: '55%' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

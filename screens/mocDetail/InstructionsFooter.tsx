@@ -4,6 +4,7 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
 import { Button } from '@/components/primitives/Button';
+import { useIsLargeText } from '@/components/theme';
 import type { MediaFile, MocDetail } from '@/redux/api/generated/studshelfApi';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatCount } from '@/utils/numbers';
@@ -18,16 +19,19 @@ function describeInstructions(files: MediaFile[]): string {
 }
 
 export function InstructionsFooter({ moc }: { moc: MocDetail }) {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="lg">
-      <Column gap="xxs" flex={3}>
-        <AppText variant="bodySmall" weight="bold">
-          Instructions
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {describeInstructions(moc.instructions)}
-        </AppText>
-      </Column>
+      {!isLargeText && (
+        <Column gap="xxs" flex={3}>
+          <AppText variant="bodySmall" weight="bold">
+            Instructions
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {describeInstructions(moc.instructions)}
+          </AppText>
+        </Column>
+      )}
       <Button
         label="View instructions"
         icon="document-text-outline"

@@ -7,11 +7,13 @@ import { buildPhotoChanges } from '@/dev/testing/sync/startSyncDevice';
 import { selectRecordFiles } from '@/redux/selectors/recordFiles';
 import { selectMocs } from '@/redux/selectors/records';
 import { endSession } from '@/redux/session/sessionThunks';
+import { MOC_DEFAULTS } from '@/redux/sync/recordDefinitions';
 import { saveMoc } from '@/redux/sync/saveRecords';
 
 import { MocEditorScreen } from './MocEditorScreen';
 
 const MOC_ID = 'moc-1';
+const TAKEDOWN_TIME = '2026-03-04T12:00:00.000Z';
 const COLORS = [
   { id: 4, name: 'Red', rgb: 'C91A09', isTransparent: false },
   { id: 14, name: 'Yellow', rgb: 'F2CD37', isTransparent: false },
@@ -162,7 +164,17 @@ describe('publishing', () => {
   });
 
   it('is disabled, with the reason, for a MOC that was taken down', async () => {
-    await renderEditor({ takenDownAt: '2026-03-04T12:00:00.000Z' }, { hasPhoto: true });
+    const moc = { ...MOC_DEFAULTS, id: MOC_ID, title: 'Crane', updatedAt: TAKEDOWN_TIME };
+    await renderScreen(<MocEditorScreen mocId={MOC_ID} />, {
+      isSignedIn: true,
+      prepare: ({ server }) =>
+        server.setResponse('GET /mocs', {
+          records: [{ ...moc, takenDownAt: TAKEDOWN_TIME }],
+          cursor: '1',
+          hasMore: false,
+          serverTime: new Date(),
+        }),
+    });
 
     expect(await screen.findByText(/^Taken down on/)).toBeOnTheScreen();
     expect(screen.getByRole('switch')).toBeDisabled();

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
 
@@ -40,11 +41,6 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
   const isDirty = form.dirty || arePartsDirty || photoDraft.isDirty || instructionDraft.isDirty;
   const { allowLeaving, discardSheetProps } = useUnsavedChangesGuard(isDirty);
 
-  function leave() {
-    allowLeaving();
-    goBack();
-  }
-
   /** Says "published" or "removed" only after the server has confirmed it. */
   async function announceVisibility(mocId: string) {
     await dispatch(synchronize());
@@ -54,8 +50,12 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
       return;
     }
     if (!syncedMoc.isVisibilityPending) {
-      const isPublished = syncedMoc.visibility === 'published';
-      showToast({ message: isPublished ? 'Published to the gallery' : 'Removed from the gallery' });
+      const action = { label: 'View', onPress: () => router.push(`/mocs/${mocId}`) };
+      showToast(
+        syncedMoc.visibility === 'published'
+          ? { message: 'Published to the gallery', action }
+          : { message: 'Removed from the gallery' },
+      );
     } else if (selectSyncStatus(state, 'moc', mocId) === 'failed') {
       showToast({
         tone: 'danger',
@@ -79,7 +79,8 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
       const draft = toMocDraft(moc, { ...values, parts }, initialContent);
       const savedMoc = await dispatch(saveMoc(draft, { fileChanges }));
       showToast({ message: 'MOC saved' });
-      leave();
+      allowLeaving();
+      goBack();
       if (savedMoc.isVisibilityPending) {
         void announceVisibility(savedMoc.id);
       }
@@ -101,7 +102,9 @@ export function useMocForm(initialMoc: Moc | undefined, moc: Moc | undefined) {
     try {
       await dispatch(deleteMocs([mocId]));
       showToast({ message: 'MOC deleted' });
-      leave();
+      allowLeaving();
+      // The previous screen may be the deleted MOC's own page.
+      router.dismissTo('/mocs');
     } catch {
       showToast(SAVE_FAILED_TOAST);
     }

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { PartRow } from '@/components/cards/PartRow';
 import { Stepper } from '@/components/forms/Stepper';
@@ -15,12 +16,26 @@ interface EditablePartRowProps {
   onQuantityChange: (part: MocPart, quantity: number) => void;
 }
 
+// In a narrower window the stepper would squeeze the name. The part sheet has one too.
+const MIN_STEPPER_WINDOW_WIDTH = 380;
+
 export const EditablePartRow = memo(function EditablePartRow({
   part,
   color,
   onEdit,
   onQuantityChange,
 }: EditablePartRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_STEPPER_WINDOW_WIDTH) {
+    return (
+      <PartRow
+        item={part.item}
+        color={color}
+        quantity={part.quantity}
+        onPress={() => onEdit(part)}
+      />
+    );
+  }
   return (
     <PartRow
       item={part.item}

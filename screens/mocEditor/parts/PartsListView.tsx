@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -11,6 +11,7 @@ import { Row } from '@/components/layout/Row';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { usePageContentStyle } from '@/components/layout/usePageContentStyle';
+import { usePartsSearch } from '@/components/mocs/usePartsSearch';
 import { Button } from '@/components/primitives/Button';
 import { IconButton } from '@/components/primitives/IconButton';
 import { ActionSheet } from '@/components/sheets/ActionSheet';
@@ -21,7 +22,6 @@ import type { MocPart } from '@/types/records';
 import { joinDetails } from '@/utils/joinDetails';
 import { countPieces, getMocPartKey } from '@/utils/mocParts';
 import { formatCount } from '@/utils/numbers';
-import { createTextMatcher, toSearchKey } from '@/utils/textSearch';
 
 import { EditablePartRow } from './EditablePartRow';
 import type { PartsEditor } from './usePartsEditor';
@@ -37,21 +37,11 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
   const contentStyle = usePageContentStyle({ hasFooter: true });
   const menuSheet = useDisclosure();
   const exportSheet = useDisclosure();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const { matchingParts, listKey, searchFieldProps } = usePartsSearch(parts);
   useHardwareBackPress(listView.close);
 
-  const visibleParts = useMemo(() => {
-    const matchesQuery = createTextMatcher(deferredQuery);
-    return deferredQuery === ''
-      ? parts
-      : parts.filter(({ item, colorId }) =>
-          matchesQuery(toSearchKey(item.name, item.number, findColor(colorId)?.name)),
-        );
-  }, [parts, deferredQuery, findColor]);
-
   // A new `renderItem` makes FlashList render every visible row again.
-  const lastIndex = visibleParts.length - 1;
+  const lastIndex = matchingParts.length - 1;
   const renderRow = useCallback<ListRenderItem<MocPart>>(
     ({ item: part, index }) => (
       <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
@@ -84,7 +74,7 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
         />
       }
     >
-      <SearchField placeholder="Search this list" value={query} onChangeText={setQuery} />
+      <SearchField {...searchFieldProps} />
     </ScreenHeader>
   );
   const footer = (
@@ -104,7 +94,8 @@ export function PartsListView({ editor, listName }: PartsListViewProps) {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <ScreenLayout header={header} footer={footer} isScrollable={false}>
         <FlashList
-          data={visibleParts}
+          key={listKey}
+          data={matchingParts}
           keyExtractor={getMocPartKey}
           renderItem={renderRow}
           ListEmptyComponent={

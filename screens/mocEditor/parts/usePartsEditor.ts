@@ -65,6 +65,11 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
     }
   }
 
+  /** New rows go to the top, which the form shows and a scrolled list may not. */
+  function addPart(part: MocPart) {
+    applyParts([part, ...parts], listView.isOpen ? 'Added to the top of the list' : undefined);
+  }
+
   function replacePart(key: string, replacement: MocPart) {
     applyParts(parts.map((part) => (getMocPartKey(part) === key ? replacement : part)));
   }
@@ -94,8 +99,7 @@ export function usePartsEditor(parts: MocPart[], updateParts: PartsUpdater) {
     setEditedPart,
     editPart,
     setQuantity,
-    // New rows go to the top, where the form shows them.
-    addPart: (part: MocPart) => applyParts([part, ...parts]),
+    addPart,
     replacePart,
     removePart,
     importParts,
