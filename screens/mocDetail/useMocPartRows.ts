@@ -7,7 +7,7 @@ import { getPartKey } from '@/utils/partQuantities';
 
 export interface MocPartListRow extends MocPart {
   key: string;
-  /** Undefined for a guest, and until the part coverage has loaded. */
+  /** Undefined until the part coverage has loaded, and for a user who owns none of the parts. */
   missingQuantity: number | undefined;
 }
 
@@ -15,8 +15,9 @@ export interface MocPartListRow extends MocPart {
 export function useMocPartRows({ id, parts }: MocDetail): MocPartListRow[] {
   const { coverage } = usePartCoverage({ mocId: id });
   return useMemo(() => {
+    const coverageRows = coverage?.ownedQuantity ? coverage.parts : [];
     const missingQuantities = new Map(
-      coverage?.parts.map((row) => [getPartKey(row.item.id, row.colorId), row.missingQuantity]),
+      coverageRows.map((row) => [getPartKey(row.item.id, row.colorId), row.missingQuantity]),
     );
     return sortBy(parts, [(part) => -part.quantity]).map((part) => {
       const key = getPartKey(part.partItemId, part.colorId);

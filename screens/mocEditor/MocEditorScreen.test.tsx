@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildItem } from '@/dev/testing/buildItem';
 import { buildPickedPhoto } from '@/dev/testing/buildPickedPhoto';
@@ -30,6 +31,12 @@ const pressButton = async (name) => userEvent.press(await screen.findByRole('but
 const pressSwitch = async () => userEvent.press(await screen.findByRole('switch'));
 const typeInto = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+function setWindowWidth(width: number) {
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+}
+
+beforeEach(() => setWindowWidth(390));
 
 /** Pushes fail, so that the store keeps exactly what the editor saved. */
 async function renderEditor(draft?, { hasPhoto = false } = {}) {
@@ -169,7 +176,7 @@ describe('publishing', () => {
       isSignedIn: true,
       prepare: ({ server }) =>
         server.setResponse('GET /mocs', {
-          records: [{ ...moc, takenDownAt: TAKEDOWN_TIME }],
+          records: [{ ...moc, deletedAt: null, takenDownAt: TAKEDOWN_TIME }],
           cursor: '1',
           hasMore: false,
           serverTime: new Date(),
@@ -233,6 +240,14 @@ describe('the parts list', () => {
     await pressButton('Increase quantity of Brick 2 x 4 · Red');
 
     expect((await save()).parts).toEqual([buildPart(4, 3)]);
+  });
+
+  it('shows a quantity as text on a narrow screen', async () => {
+    setWindowWidth(360);
+
+    await renderEditor({ parts: [buildPart(4, 2)] });
+
+    expect(await screen.findByText('×2')).toBeOnTheScreen();
   });
 
   it('removes a row', async () => {

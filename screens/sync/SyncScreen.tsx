@@ -62,7 +62,7 @@ export function SyncScreen() {
     return {
       hasFailures: failedChanges.length > 0,
       rows: [
-        ...listSectionRows('Needs attention', failedChanges),
+        ...listSectionRows('Need attention', failedChanges),
         ...listSectionRows('Waiting to sync', pendingChanges),
       ],
     };
