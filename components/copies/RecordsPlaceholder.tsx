@@ -1,16 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
 
+import { selectCollectionStatus } from '@/redux/selectors/selectCollectionStatus';
 import { SignInInvitation } from '@/components/account/SignInInvitation';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { LoadErrorState } from '@/components/feedback/LoadErrorState';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useSession } from '@/hooks/useSession';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
-import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 
 interface RecordsPlaceholderProps {
   invitation?: ComponentProps<typeof SignInInvitation>;
-  children: ReactNode;
+  skeleton?: ReactNode;
+  children?: ReactNode;
 }
 
 const COPIES_INVITATION = {
@@ -18,20 +19,29 @@ const COPIES_INVITATION = {
   message: 'Your collection is kept in your account, on every device.',
 };
 
-/** For a screen that has no record to show. `children` appear once that is known to be final. */
+/** Shows `children` once a user is signed in and that user's records have loaded. */
 export function RecordsPlaceholder({
   invitation = COPIES_INVITATION,
+  skeleton = <ListSkeleton />,
   children,
 }: RecordsPlaceholderProps) {
   const { isSignedIn } = useSession();
-  const recordsStatus = useAppSelector(selectRecordsStatus);
+  const recordsStatus = useAppSelector(selectCollectionStatus);
   const { refresh } = useSyncRefresh();
 
   if (!isSignedIn) {
     return <SignInInvitation {...invitation} />;
   }
   if (recordsStatus === 'loading') {
-    return <ListSkeleton />;
+    return skeleton;
   }
-  return recordsStatus === 'failed' ? <LoadErrorState onRetry={refresh} /> : children;
+  if (recordsStatus === 'failed') {
+    return (
+      <LoadErrorState
+        message="Nothing has been lost. Check your connection and try again."
+        onRetry={refresh}
+      />
+    );
+  }
+  return children;
 }

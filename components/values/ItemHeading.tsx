@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ItemImage } from '@/components/artwork/ItemImage';
 import { Column } from '@/components/layout/Column';
@@ -20,6 +20,9 @@ interface ItemHeadingProps {
   children?: ReactNode;
 }
 
+/** Above this scale, an amount beside the name leaves it too little room for whole words. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+
 /** An item's image, name and number, with an amount at the end of the row. */
 export function ItemHeading({
   item,
@@ -29,6 +32,22 @@ export function ItemHeading({
   amountText,
   children,
 }: ItemHeadingProps) {
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const amounts = (
+    <Column
+      gap="xxs"
+      align={isStacked ? 'flex-start' : 'flex-end'}
+      style={!isStacked && styles.amounts}
+    >
+      {amountText ? (
+        <AppText weight="extrabold" align={isStacked ? 'left' : 'right'}>
+          {amountText}
+        </AppText>
+      ) : null}
+      {children}
+    </Column>
+  );
+
   return (
     <Row gap="lg" style={styles.heading}>
       <ItemImage item={item} size={imageSize} rgb={rgb} />
@@ -42,15 +61,9 @@ export function ItemHeading({
           </AppText>
           {detail !== '' && ` · ${detail}`}
         </AppText>
+        {isStacked && amounts}
       </Column>
-      <Column gap="xxs" align="flex-end" style={styles.amounts}>
-        {amountText ? (
-          <AppText weight="extrabold" align="right">
-            {amountText}
-          </AppText>
-        ) : null}
-        {children}
-      </Column>
+      {!isStacked && amounts}
     </Row>
   );
 }

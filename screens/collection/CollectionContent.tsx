@@ -41,7 +41,8 @@ export function CollectionContent() {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
-  const { selectedIds, startSelection, endSelection, toggleCopies } = useCopySelection();
+  const { selectedIds, isStartedFromMenu, startSelection, endSelection, toggleCopies } =
+    useCopySelection();
   const { valuation, isLoading, isError, refetch } = useValuation();
   const { isRefreshing, refresh } = useSyncRefresh();
   const hasSyncFailed = useAppSelector((state) => selectSyncErrorCode(state) !== null);
@@ -73,7 +74,8 @@ export function CollectionContent() {
       <CollectionHeader
         summary={matchCount === 0 ? null : summary}
         emptySubtitle={isEmpty ? EMPTY_SUBTITLES[segment] : 'No matches'}
-        isCollapsed={isSearchFocused || filter.query !== ''}
+        // Collapsing after a long press would move the row from under the finger.
+        isCollapsed={isSearchFocused || filter.query !== '' || isStartedFromMenu}
         isFiltered={matchCount < records.length}
         isValuationLoading={isLoading}
         valuation={valuation}

@@ -21,7 +21,7 @@ interface CollectionHeaderProps {
   /** Null when the list is empty. */
   summary: SegmentSummary | null;
   emptySubtitle: string;
-  /** Reduces the summary to one line, which leaves room for results above the keyboard. */
+  /** Reduces the summary to one line, which leaves room for rows above the keyboard or the actions. */
   isCollapsed: boolean;
   isFiltered: boolean;
   isValuationLoading: boolean;
@@ -31,6 +31,12 @@ interface CollectionHeaderProps {
 
 // A longer total does not fit a narrow phone at the display size.
 const MAX_DISPLAY_LENGTH = 16;
+
+/** A range explains itself, and any other amount needs its label. */
+function describeSummary({ label, headline, coverageText, isMarketValue }: SegmentSummary): string {
+  const amountText = headline === null || isMarketValue ? headline : `${label} ${headline}`;
+  return joinDetails([amountText, coverageText]);
+}
 
 export function CollectionHeader({
   summary,
@@ -46,7 +52,7 @@ export function CollectionHeader({
     <ScreenHeader
       variant="tab"
       title="Collection"
-      subtitle={summary ? undefined : emptySubtitle}
+      subtitle={summary || isCollapsed ? undefined : emptySubtitle}
       trailing={
         <>
           <IconButton
@@ -60,9 +66,9 @@ export function CollectionHeader({
         </>
       }
     >
-      {summary && isCollapsed && (
+      {isCollapsed && (
         <AppText variant="bodySmall" color="onHeaderMuted">
-          {joinDetails([summary.headline, summary.coverageText])}
+          {summary ? describeSummary(summary) : emptySubtitle}
         </AppText>
       )}
       {summary && !isCollapsed && (

@@ -64,6 +64,16 @@ it('says that the collection is empty', async () => {
   ).toBeOnTheScreen();
 });
 
+it('does not call the collection empty when its first pull fails', async () => {
+  await renderScreen(<CollectionScreen />, {
+    isSignedIn: true,
+    prepare: ({ server }) => server.setError('GET /copies', 500, 'internal_error'),
+  });
+
+  expect(await screen.findByText("Couldn't load – retry")).toBeOnTheScreen();
+  expect(screen.queryByText(/Your collection is empty/)).not.toBeOnTheScreen();
+});
+
 it('says how many copies the total covers', async () => {
   await renderCollection(TWO_COPIES);
 

@@ -1,42 +1,27 @@
+import { RecordsPlaceholder } from '@/components/copies/RecordsPlaceholder';
+import { selectCollectionStatus } from '@/redux/selectors/selectCollectionStatus';
 import { AccountButton } from '@/components/account/AccountButton';
-import { SignInInvitation } from '@/components/account/SignInInvitation';
 import { ListSkeleton } from '@/components/feedback/ListSkeleton';
-import { LoadErrorState } from '@/components/feedback/LoadErrorState';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useSession } from '@/hooks/useSession';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
-import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 
 import { CollectionContent } from './CollectionContent';
 
+const SIGN_IN_INVITATION = {
+  icon: 'file-tray-stacked',
+  title: 'Keep track of every copy',
+  message: "Sign in to record what you own, its condition and what it's worth.",
+} as const;
+
 export function CollectionScreen() {
   const { isSignedIn } = useSession();
-  const recordsStatus = useAppSelector(selectRecordsStatus);
-  const { refresh } = useSyncRefresh();
+  const collectionStatus = useAppSelector(selectCollectionStatus);
 
-  if (isSignedIn && recordsStatus === 'ready') {
+  if (isSignedIn && collectionStatus === 'ready') {
     return <CollectionContent />;
   }
-
-  function renderPlaceholder() {
-    if (!isSignedIn) {
-      return (
-        <SignInInvitation
-          icon="file-tray-stacked"
-          title="Keep track of every copy"
-          message="Sign in to record what you own, its condition and what it's worth."
-        />
-      );
-    }
-    return recordsStatus === 'failed' ? (
-      <LoadErrorState onRetry={refresh} />
-    ) : (
-      <ListSkeleton imageSize={60} />
-    );
-  }
-
   return (
     <ScreenLayout
       header={
@@ -48,7 +33,10 @@ export function CollectionScreen() {
         />
       }
     >
-      {renderPlaceholder()}
+      <RecordsPlaceholder
+        invitation={SIGN_IN_INVITATION}
+        skeleton={<ListSkeleton imageSize={60} />}
+      />
     </ScreenLayout>
   );
 }

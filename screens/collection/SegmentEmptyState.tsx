@@ -46,7 +46,7 @@ export function SegmentEmptyState({ segment }: { segment: Segment }) {
         <EmptyState
           icon="pricetag"
           title="Nothing sold yet"
-          message="Open a copy and choose “Mark as sold”. It moves here, with what you made on it."
+          message="Open a copy and choose “Mark as sold”. It moves here, with your gain."
         />
       );
   }

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 
 export const SORT_OPTIONS = [
@@ -17,12 +19,18 @@ export interface SortFields {
   amount: number | null;
 }
 
+// Each change of the filter sorts again, and these keys cost more than the comparisons.
+const getNameKey = memoize((name: string) => name.normalize('NFD').toLowerCase());
+const getNumberKey = memoize((number: string) =>
+  number.replace(/\d+/g, (digits) => digits.padStart(10, '0')),
+);
+
 // Sorting by a key avoids Intl.Collator, which crosses into native code for each comparison on Hermes.
 const SORT_KEY_GETTERS: Record<SortOrder, (fields: SortFields) => number | string> = {
   recent: ({ date }) => -Date.parse(date),
   value: ({ amount }) => -(amount ?? -1),
-  name: ({ item }) => item.name.normalize('NFD').toLowerCase(),
-  number: ({ item }) => item.number.replace(/\d+/g, (digits) => digits.padStart(10, '0')),
+  name: ({ item }) => getNameKey(item.name),
+  number: ({ item }) => getNumberKey(item.number),
   year: ({ item }) => -(item.year ?? 0),
 };
 

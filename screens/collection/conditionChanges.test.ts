@@ -17,9 +17,9 @@ it('gives no wear grade to a copy that stays sealed', () => {
   expect(applyChanges({ sealed: true }, { wearGrade: 4 }).wearGrade).toBeNull();
 });
 
-it('gives no box to a minifig', () => {
+it('gives no box to a lot of parts', () => {
   expect(
-    applyChanges({ item: buildItem({ type: 'minifig' }) }, { boxCondition: 'mint' }).boxCondition,
+    applyChanges({ item: buildItem({ type: 'part' }) }, { boxCondition: 'mint' }).boxCondition,
   ).toBeNull();
 });
 

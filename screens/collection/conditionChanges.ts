@@ -16,16 +16,16 @@ export const NO_CONDITION_CHANGES: ConditionChanges = {
   completeness: null,
 };
 
-/** Skips the fields that do not apply to the copy: only a set has a box, and a part is whole. */
+/** As in the copy editor, a lot of parts has no box and no completeness. */
 export function applyConditionChanges(copy: Copy, changes: ConditionChanges): CopyDraft {
   const { id, item } = copy;
-  const completeness = item.type === 'part' ? null : changes.completeness;
+  const { boxCondition, completeness } = item.type === 'part' ? NO_CONDITION_CHANGES : changes;
   return applySealedRule({
     id,
     item,
     sealed: changes.sealed ?? copy.sealed,
     wearGrade: changes.wearGrade ?? copy.wearGrade,
-    boxCondition: (item.type === 'set' ? changes.boxCondition : null) ?? copy.boxCondition,
+    boxCondition: boxCondition ?? copy.boxCondition,
     completeness: completeness ?? copy.completeness,
     ...(completeness === 'complete' && { missingParts: [], missingPartItems: [] }),
   });

@@ -96,7 +96,8 @@ export function summarizeSoldCopies(
     stats: [
       { label: 'Copies sold', value: formatNumber(copyCount) },
       {
-        label: `Gain on ${formatCount(gain.copyCount, 'copy', 'copies')}`,
+        label:
+          gain.copyCount > 0 ? `Gain on ${formatCount(gain.copyCount, 'copy', 'copies')}` : 'Gain',
         value: gain.copyCount > 0 ? formatSignedMoney(gain.amount, currency) : '–',
       },
     ],

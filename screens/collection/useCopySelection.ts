@@ -3,11 +3,18 @@ import { useMemo, useState } from 'react';
 /** `selectedIds` is null outside selection mode. The returned functions keep their identity. */
 export function useCopySelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [isStartedFromMenu, setIsStartedFromMenu] = useState(false);
 
   const actions = useMemo(
     () => ({
-      startSelection: () => setSelectedIds(new Set()),
-      endSelection: () => setSelectedIds(null),
+      startSelection() {
+        setSelectedIds(new Set());
+        setIsStartedFromMenu(true);
+      },
+      endSelection() {
+        setSelectedIds(null);
+        setIsStartedFromMenu(false);
+      },
       /** Selects the copies, or deselects them if all are selected. Enters selection mode. */
       toggleCopies: (copyIds: readonly string[]) =>
         setSelectedIds((currentIds) => {
@@ -20,5 +27,5 @@ export function useCopySelection() {
     [],
   );
 
-  return { selectedIds, ...actions };
+  return { selectedIds, isStartedFromMenu, ...actions };
 }

@@ -97,6 +97,15 @@ describe('the form', () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('names an invalid field, which may be out of view', async () => {
+    await openEditor();
+
+    await typeText('Purchase price', 'cheap');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText('Not saved. Check “Purchase price”')).toBeOnTheScreen();
+  });
+
   it.each([
     ['minifig', ['Sealed', 'Yellowing', 'Keep built']],
     ['part', ['Sealed', 'Yellowing']],

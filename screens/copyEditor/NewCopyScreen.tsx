@@ -1,12 +1,13 @@
 import { pick } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 
+import { CardsSkeleton } from '@/components/copies/CardsSkeleton';
 import { CopyNotFoundState } from '@/components/copies/CopyNotFoundState';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ListSkeleton } from '@/components/feedback/ListSkeleton';
 import { LoadErrorState } from '@/components/feedback/LoadErrorState';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
+import { SIZE } from '@/components/theme';
 import { useCatalogItem } from '@/hooks/useCatalogItem';
 
 import { EDITABLE_FIELD_NAMES } from './copyForm';
@@ -59,7 +60,11 @@ export function NewCopyScreen() {
         />
       );
     }
-    return isError ? <LoadErrorState onRetry={refetch} /> : <ListSkeleton />;
+    return isError ? (
+      <LoadErrorState onRetry={refetch} />
+    ) : (
+      <CardsSkeleton blockCounts={[1, 3, 3]} blockHeight={SIZE.touchTarget} />
+    );
   }
 
   return (

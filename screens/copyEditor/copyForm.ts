@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import type { FormikProps } from 'formik';
+import type { FormikErrors, FormikProps } from 'formik';
 import { z } from 'zod';
 
 import { FIELD_LIMITS } from '@/redux/api/generated/fieldLimits';
@@ -56,6 +56,21 @@ export const validateCopyForm = createFormValidator<CopyFormValues>(
     notes: createTextSchema(COPY_LIMITS.notes),
   }),
 );
+
+const VALIDATED_FIELD_LABELS = {
+  missingPartsNote: 'Missing parts',
+  purchasePrice: 'Purchase price',
+  location: 'Storage location',
+  notes: 'Notes',
+};
+
+/** Names the invalid fields, because they may have scrolled out of view. */
+export function describeInvalidFields(errors: FormikErrors<CopyFormValues>): string {
+  const labels = Object.entries(VALIDATED_FIELD_LABELS)
+    .filter(([name]) => name in errors)
+    .map(([, label]) => `“${label}”`);
+  return `Not saved. Check ${labels.join(' and ')}`;
+}
 
 export function toCopyFormValues(
   copy: EditableCopyFields,

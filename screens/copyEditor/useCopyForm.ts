@@ -12,6 +12,7 @@ import { saveCopies } from '@/redux/sync/saveRecords';
 import type { CopyDraft } from '@/types/records';
 
 import {
+  describeInvalidFields,
   toCopyFields,
   toCopyFormValues,
   validateCopyForm,
@@ -64,7 +65,7 @@ export function useCopyForm(copy: CopyDraft & EditableCopyFields) {
   async function saveCopy(): Promise<boolean> {
     const isSaved: boolean | undefined = await form.submitForm();
     if (isSaved === undefined) {
-      showToast({ tone: 'warning', message: 'Check the fields marked in red' });
+      showToast({ tone: 'warning', message: describeInvalidFields(await form.validateForm()) });
     }
     return isSaved === true;
   }

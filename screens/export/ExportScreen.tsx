@@ -1,50 +1,43 @@
 import { router } from 'expo-router';
 
-import { SignInInvitation } from '@/components/account/SignInInvitation';
+import { RecordsPlaceholder } from '@/components/copies/RecordsPlaceholder';
+import { CardsSkeleton } from '@/components/copies/CardsSkeleton';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ListSkeleton } from '@/components/feedback/ListSkeleton';
-import { LoadErrorState } from '@/components/feedback/LoadErrorState';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Button } from '@/components/primitives/Button';
+import { SIZE } from '@/components/theme';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useSession } from '@/hooks/useSession';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectCopies } from '@/redux/selectors/records';
-import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 
 import { CsvExportCard } from './CsvExportCard';
 import { ReportExportCard } from './ReportExportCard';
 
+const SIGN_IN_INVITATION = {
+  icon: 'share',
+  title: 'Sign in to export',
+  message: 'Take your collection with you as a spreadsheet or a report.',
+} as const;
+
 export function ExportScreen() {
   return (
     <ScreenLayout header={<ScreenHeader title="Export collection" />}>
-      <ExportOptions />
+      <RecordsPlaceholder
+        invitation={SIGN_IN_INVITATION}
+        skeleton={<CardsSkeleton blockCounts={[2, 2]} blockHeight={SIZE.touchTarget} />}
+      >
+        <ExportOptions />
+      </RecordsPlaceholder>
     </ScreenLayout>
   );
 }
 
 function ExportOptions() {
-  const { isSignedIn } = useSession();
   const isOnline = useIsOnline();
-  const recordsStatus = useAppSelector(selectRecordsStatus);
   const copyCount = useAppSelector((state) => selectCopies(state).length);
-  const { refresh } = useSyncRefresh();
 
-  if (!isSignedIn) {
-    return (
-      <SignInInvitation
-        icon="share"
-        title="Sign in to export"
-        message="Take your collection with you as a spreadsheet or a report."
-      />
-    );
-  }
-  if (recordsStatus !== 'ready') {
-    return recordsStatus === 'failed' ? <LoadErrorState onRetry={refresh} /> : <ListSkeleton />;
-  }
   if (copyCount === 0) {
     return (
       <EmptyState

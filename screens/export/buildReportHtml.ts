@@ -6,7 +6,12 @@ import {
   calculatePaidTotal,
   formatCoverage,
 } from '@/utils/collectionTotals';
-import { getConditionSummary, getGradeLabel, WEAR_LABELS } from '@/utils/copyCondition';
+import {
+  getConditionSummary,
+  getGradeLabel,
+  NOT_RECORDED_LABEL,
+  WEAR_LABELS,
+} from '@/utils/copyCondition';
 import { formatDate } from '@/utils/dates';
 import { ITEM_TYPE_LABELS } from '@/utils/itemLabels';
 import { joinDetails } from '@/utils/joinDetails';
@@ -46,18 +51,17 @@ function renderCopyRow(copy: Copy, { valuation, coverPhotos, getColorName }: Inv
   const photo = coverPhotos.get(copy.id);
   const price =
     purchasePrice && purchaseCurrency ? formatMoney(purchasePrice, purchaseCurrency) : '–';
+  const gradeText = WEAR_LABELS[copy.wearGrade ?? 0] ?? getGradeLabel(copy);
+  const conditionText = getConditionSummary(copy, getColorName(copy.colorId));
+  const addsDetail = conditionText !== gradeText && conditionText !== NOT_RECORDED_LABEL;
   const cells = [
     photo ? `<img alt="" src="data:image/jpeg;base64,${escape(photo)}">` : '',
     renderLines(
       item.name,
-      joinDetails([ITEM_TYPE_LABELS[item.type], item.number, item.year]),
+      joinDetails([ITEM_TYPE_LABELS[item.type], item.number, item.theme, item.year]),
       notes,
     ),
-    renderLines(
-      WEAR_LABELS[copy.wearGrade ?? 0] ?? getGradeLabel(copy),
-      getConditionSummary(copy, getColorName(copy.colorId)),
-      location,
-    ),
+    renderLines(gradeText, addsDetail ? conditionText : null, location),
     renderLines(price, purchaseDate && formatDate(purchaseDate)),
     renderLines(formatValue(getCopyValue(copy, valuation), valuation.currency)),
   ];

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { SignInInvitation } from '@/components/account/SignInInvitation';
-import { ListSkeleton } from '@/components/feedback/ListSkeleton';
+import { RecordsPlaceholder } from '@/components/copies/RecordsPlaceholder';
+import { selectCollectionStatus } from '@/redux/selectors/selectCollectionStatus';
 import { TextField } from '@/components/forms/TextField';
 import { ImportFilePicker } from '@/components/imports/ImportFilePicker';
 import { ImportSourceList, type ImportSourceHint } from '@/components/imports/ImportSourceList';
@@ -12,7 +12,6 @@ import { ScreenLayout } from '@/components/layout/ScreenLayout';
 import { Button } from '@/components/primitives/Button';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useSession } from '@/hooks/useSession';
-import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 
 import { CollectionPreview } from './CollectionPreview';
 import { ImportResult, type FinishedImport } from './ImportResult';
@@ -33,30 +32,25 @@ const COLLECTION_SOURCES: ImportSourceHint[] = [
   { title: 'Studshelf', subtitle: 'An exported collection', icon: 'file-tray-stacked-outline' },
 ];
 
+const SIGN_IN_INVITATION = {
+  icon: 'download',
+  title: 'Sign in to import',
+  message: 'Bring your collection over from another app or a spreadsheet in a minute.',
+} as const;
+
 export function ImportScreen() {
   const { isSignedIn } = useSession();
-  const recordsStatus = useAppSelector(selectRecordsStatus);
+  const collectionStatus = useAppSelector(selectCollectionStatus);
   const importFile = useImportFile('collection');
   const [pastedText, setPastedText] = useState('');
   const [finishedImport, setFinishedImport] = useState<FinishedImport | null>(null);
   const header = <ScreenHeader variant="modal" title="Import collection" />;
 
-  if (!isSignedIn) {
-    return (
-      <ScreenLayout header={header}>
-        <SignInInvitation
-          icon="download"
-          title="Sign in to import"
-          message="Bring your collection over from another app or a spreadsheet in a minute."
-        />
-      </ScreenLayout>
-    );
-  }
   // Until the copies have loaded, a preview could not tell which items are already owned.
-  if (recordsStatus === 'loading') {
+  if (!isSignedIn || collectionStatus !== 'ready') {
     return (
       <ScreenLayout header={header}>
-        <ListSkeleton />
+        <RecordsPlaceholder invitation={SIGN_IN_INVITATION} />
       </ScreenLayout>
     );
   }

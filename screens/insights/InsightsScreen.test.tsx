@@ -48,6 +48,16 @@ it('offers a retry and still counts pieces when the values fail to load', async 
   expect(await screen.findByText('1,254')).toBeOnTheScreen();
 });
 
+it('does not claim that the copies have no value when the values fail to load', async () => {
+  await renderInsights([{ item: ITEM }], (server) =>
+    server.setError('GET /me/valuation', 500, 'internal_error'),
+  );
+
+  await screen.findByText('Values are missing for now');
+
+  expect(screen.queryByText(/None of your copies has a value/)).not.toBeOnTheScreen();
+});
+
 it('has an empty state', async () => {
   await renderInsights([], (server) => server.setResponse('GET /me/valuation', buildValuation()));
 

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { SignInInvitation } from '@/components/account/SignInInvitation';
 import { CardSegment } from '@/components/cards/CardSegment';
 import { PartRow } from '@/components/cards/PartRow';
@@ -27,6 +28,7 @@ export function PartCoverageScreen() {
   const { mocId, setId, name } = useLocalSearchParams<PartCoverageParams>();
   const router = useRouter();
   const { isSignedIn } = useSession();
+  const isOnline = useIsOnline();
   const { findColor } = useColors();
   const [colorMatch, setColorMatch] = useState<ColorMatch>('exact');
   const { coverage, cachedAt, isError, isUnavailable, refetch } = usePartCoverage(
@@ -93,7 +95,15 @@ export function PartCoverageScreen() {
           />
         }
         ListEmptyComponent={
-          isError ? <LoadErrorState isCompact onRetry={refetch} /> : <ListSkeleton imageSize={44} />
+          isError ? (
+            <LoadErrorState
+              isCompact
+              message={isOnline ? undefined : 'Go online to compare it with your parts.'}
+              onRetry={refetch}
+            />
+          ) : (
+            <ListSkeleton imageSize={44} />
+          )
         }
         renderItem={({ item: row, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>

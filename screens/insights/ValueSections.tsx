@@ -1,8 +1,7 @@
 import { AppText } from '@/components/primitives/AppText';
 import { ValueBadges } from '@/components/values/ValueBadges';
-import { formatCoverage, type SalesTotals } from '@/utils/collectionTotals';
-import { formatMoneyRange, formatSignedMoney } from '@/utils/money';
-import { formatNumber } from '@/utils/numbers';
+import { formatCoverage } from '@/utils/collectionTotals';
+import { formatMoneyRange } from '@/utils/money';
 import type { ValuationIndex } from '@/utils/valuation';
 
 import type { CollectionStatistics } from './collectionStatistics';
@@ -11,36 +10,14 @@ import { MostValuableCopies } from './MostValuableCopies';
 import { PaidComparisonCard } from './PaidComparisonCard';
 import { ThemeValues } from './ThemeValues';
 
-interface InsightSectionsProps {
+interface ValueSectionsProps {
   statistics: CollectionStatistics;
   valuation: ValuationIndex;
 }
 
-function RealizedGainCard({ sales, currency }: { sales: SalesTotals; currency: string }) {
-  const { gain, copyCount } = sales;
-  if (gain.copyCount === 0) {
-    return (
-      <InsightCard
-        title="Realised gain"
-        caption="Sell a copy whose purchase price you recorded, and your gain appears here."
-      />
-    );
-  }
-  return (
-    <InsightCard
-      title="Realised gain"
-      caption={`Covers ${formatCoverage(gain.copyCount, copyCount)} sold, with both prices`}
-    >
-      <AppText variant="title1" color={gain.amount < 0 ? 'dangerText' : 'successText'}>
-        {formatSignedMoney(gain.amount, currency)}
-      </AppText>
-    </InsightCard>
-  );
-}
-
-export function InsightSections({ statistics, valuation }: InsightSectionsProps) {
+export function ValueSections({ statistics, valuation }: ValueSectionsProps) {
   const { currency, computedAt, hasSampleData } = valuation;
-  const { totals, sales, paidComparison, themeValues, mostValuableCopies, pieces } = statistics;
+  const { totals, paidComparison, themeValues, mostValuableCopies } = statistics;
   const { value, valuedCopyCount, copyCount } = totals;
 
   return (
@@ -70,13 +47,6 @@ export function InsightSections({ statistics, valuation }: InsightSectionsProps)
           <MostValuableCopies valuedCopies={mostValuableCopies} currency={currency} />
         </>
       )}
-      <RealizedGainCard sales={sales} currency={currency} />
-      <InsightCard
-        title="Pieces owned"
-        caption={`Covers ${formatCoverage(pieces.copyCount, copyCount)}, less their missing parts`}
-      >
-        <AppText variant="title1">{formatNumber(pieces.amount)}</AppText>
-      </InsightCard>
     </>
   );
 }
