@@ -7,6 +7,7 @@ import { buildGradeRange, buildValuation } from '@/dev/testing/buildValuation';
 import { renderScreen } from '@/dev/testing/renderApp';
 import { selectCopies } from '@/redux/selectors/records';
 import { saveCopies, saveWishlistEntries } from '@/redux/sync/saveRecords';
+import { synchronize } from '@/redux/sync/synchronize';
 
 import { CollectionScreen } from './CollectionScreen';
 
@@ -191,10 +192,11 @@ describe('one edit', () => {
   async function renderOfflineCollection() {
     const app = await renderCollection(TWO_COPIES);
     await screen.findByText('1 of 2 copies valued');
+    await act(() => app.store.dispatch(synchronize()));
     await app.setOnline(false);
-    const { id } = selectCopies(app.store.getState()).find(({ itemId }) => itemId === SET.id);
+    const copy = selectCopies(app.store.getState()).find(({ itemId }) => itemId === SET.id);
     const editCopy = (fields) =>
-      act(() => app.store.dispatch(saveCopies([{ id, item: SET, ...fields }])));
+      act(() => app.store.dispatch(saveCopies([{ ...copy, ...fields }])));
     return { editCopy };
   }
 

@@ -22,7 +22,7 @@ async function typeText(label: string, text: string) {
 
 async function saveChanges() {
   await pressControl('button', 'Save');
-  await screen.findByText('Changes saved');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
 }
 
 describe('the form', () => {
