@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildItem } from '@/dev/testing/buildItem';
 import { buildMocDetail } from '@/dev/testing/buildMocDetail';
@@ -145,7 +145,7 @@ describe('blocking', () => {
 
     await pressButton('Block');
 
-    await waitFor(() => expect(screen.queryByText(MOC.description)).toBeNull());
-    expect(screen.getByText('You blocked Tomas Reyl')).toBeOnTheScreen();
+    expect(await screen.findByText('You blocked Tomas Reyl')).toBeOnTheScreen();
+    expect(screen.queryByText(MOC.description)).toBeNull();
   });
 });
