@@ -46,6 +46,34 @@ describe.each([
     });
   });
 
+  describe('calculated answers', () => {
+    it('reports the part coverage of a set', async () => {
+      const request = { ...(await signUp()), query: { setId: itemId } };
+
+      const { body } = await sendRequest('GET /me/part-coverage', request);
+
+      expect(body.requiredQuantity).toBeGreaterThan(0);
+    });
+
+    it.each([
+      ['collection', 'Set Number\n75192-1'],
+      ['parts', 'Part,Color,Quantity\n3001,4,2'],
+    ])('previews a %s import', async (target, csv) => {
+      const body = new FormData();
+      body.set('file', new Blob([csv]), 'list.csv');
+
+      const response = await sendRequest(`POST /imports/${target}`, { ...(await signUp()), body });
+
+      expect(response.body.rows).not.toHaveLength(0);
+    });
+
+    it('exports the collection', async () => {
+      const { status } = await sendRequest('GET /exports/collection.csv', await signUp());
+
+      expect(status).toBe(200);
+    });
+  });
+
   describe('authentication', () => {
     it('signs in with the login of a sign-up', async () => {
       const { login } = await signUp();

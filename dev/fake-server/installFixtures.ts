@@ -3,11 +3,18 @@ import path from 'node:path';
 
 import { uniqBy } from 'es-toolkit';
 
+import {
+  getExportFixturePath,
+  MEDIA_FIXTURE_DIRECTORY,
+  RESPONSES_FILE,
+} from '@/dev/fake-server/fixturePaths';
 import type { FakeServer } from '@/dev/fake-server/startFakeServer';
-import type { ItemSummary, SetIndexPage } from '@/redux/api/generated/studshelfApi';
-
-export const RESPONSES_FILE = path.join(__dirname, 'fixtures/responses.json');
-export const MEDIA_FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures/media');
+import type {
+  GalleryPage,
+  ItemSummary,
+  PartsExportFormat,
+  SetIndexPage,
+} from '@/redux/api/generated/studshelfApi';
 
 /** Parses the recorded response bodies, and collects every catalog item that they mention. */
 function parseResponses(json: string) {
@@ -43,7 +50,30 @@ function buildSetIndex(sets: ItemSummary[]): SetIndexPage {
   };
 }
 
-/** Answers the catalog, value and gallery routes with what `recordFixtures.ts` stored. */
+function installExportFixtures(server: FakeServer): void {
+  server.setHandler('GET /exports/collection.csv', async (context) =>
+    context.text(await readFile(getExportFixturePath('collection'), 'utf8')),
+  );
+  server.setHandler('POST /exports/parts', async (context) => {
+    const format = context.req.query('format') as PartsExportFormat;
+    return context.text(await readFile(getExportFixturePath(format), 'utf8'));
+  });
+}
+
+/** Accepts reports and blocks, which have no effect. */
+function acceptModerationRequests(server: FakeServer, gallery: GalleryPage): void {
+  const routes = gallery.items.flatMap(({ id, builder }) => [
+    `POST /mocs/${id}/abuse-reports`,
+    `PUT /me/blocked-users/${builder.id}`,
+    `DELETE /me/blocked-users/${builder.id}`,
+  ]);
+  routes.forEach((route) => server.setHandler(route, (context) => context.body(null, 204)));
+}
+
+/**
+ * Answers the routes that need the catalog or a business rule with what `recordFixtures.ts` stored.
+ * An import, an export and a part coverage get the same answer, whatever the request holds.
+ */
 export async function installFixtures(server: FakeServer): Promise<void> {
   const { responses, mentionedItems } = parseResponses(await readFile(RESPONSES_FILE, 'utf8'));
   const { emptyItemDetail, emptyValueHistory, ...responsesByPath } = responses;
@@ -56,8 +86,11 @@ export async function installFixtures(server: FakeServer): Promise<void> {
     server.setResponse(`GET /catalog/${item.id}/value-history`, { ...emptyValueHistory });
   }
   for (const [responsePath, body] of Object.entries(responsesByPath)) {
-    server.setResponse(`GET ${responsePath}`, body);
+    const method = responsePath.startsWith('/imports/') ? 'POST' : 'GET';
+    server.setResponse(`${method} ${responsePath}`, body);
   }
+  installExportFixtures(server);
+  acceptModerationRequests(server, responsesByPath['/gallery'] as GalleryPage);
   server.setResponse('GET /catalog/set-index', buildSetIndex(sets));
   server.setHandler('GET /catalog', (context) =>
     context.json(searchItems(items, context.req.query())),
