@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, difference, partition } from 'es-toolkit';
 
 import { splitIntoSegments, STORAGE_BATCH_SIZE } from '@/lib/storage/storageLimits';
 import type { KeyValueStorage } from '@/types/services';
@@ -30,13 +30,30 @@ function serializeValue(key: string, value: VersionedValue, writeId: string): [s
   return [...segmentEntries, [key, JSON.stringify({ segmentKeys })]];
 }
 
-/** Writes all of `values` with one `multiSet`. The next read removes replaced segments. */
-export function writeVersionedValues(
+function isSegmentKey(key: string): boolean {
+  return key.includes(SEGMENT_SEPARATOR);
+}
+
+async function removeReplacedSegments(storage: KeyValueStorage, writtenKeys: string[]) {
+  const replacedKeys = difference(await storage.getAllKeys(), writtenKeys).filter(
+    (key) =>
+      isSegmentKey(key) && writtenKeys.includes(key.slice(0, key.indexOf(SEGMENT_SEPARATOR))),
+  );
+  await storage.multiRemove(replacedKeys);
+}
+
+/** Writes all of `values` with one `multiSet`. The next read removes any segment left over. */
+export async function writeVersionedValues(
   storage: KeyValueStorage,
   values: [key: string, versionedValue: VersionedValue][],
   writeId: string,
 ): Promise<void> {
-  return storage.multiSet(values.flatMap(([key, value]) => serializeValue(key, value, writeId)));
+  const entries = values.flatMap(([key, value]) => serializeValue(key, value, writeId));
+  await storage.multiSet(entries);
+  const writtenKeys = entries.map(([key]) => key);
+  if (writtenKeys.some(isSegmentKey)) {
+    await removeReplacedSegments(storage, writtenKeys);
+  }
 }
 
 /** Maps each key under `keyPrefix` to its value, or to null if the value is not valid JSON. */
@@ -45,8 +62,8 @@ export async function readVersionedValues(
   keyPrefix: string,
 ): Promise<Map<string, VersionedValue | null>> {
   const allKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const valueKeys = allKeys.filter((key) => !key.includes(SEGMENT_SEPARATOR));
-  const unusedSegmentKeys = new Set(allKeys.filter((key) => key.includes(SEGMENT_SEPARATOR)));
+  const [storedSegmentKeys, valueKeys] = partition(allKeys, isSegmentKey);
+  const unusedSegmentKeys = new Set(storedSegmentKeys);
 
   async function parseValue(text: string): Promise<VersionedValue> {
     const storedValue: StoredValue = JSON.parse(text);

@@ -7,7 +7,7 @@ import { selectCopies, selectMocs } from '@/redux/selectors/records';
 import { selectRecordsStatus } from '@/redux/selectors/syncStatus';
 import { selectIsInitialized } from '@/redux/slices/appStatusSlice';
 
-import { saveCopies, saveMoc } from './saveRecords';
+import { deleteMocs, saveCopies, saveMoc } from './saveRecords';
 import { migrateValue } from './storageMigrations';
 import { synchronize } from './synchronize';
 
@@ -21,8 +21,12 @@ async function startWithSyncedCopy() {
   const [{ id }] = await app.store.dispatch(saveCopies([{ item, notes: 'Boxed' }]));
   await app.store.dispatch(synchronize());
   const storage = app.services.keyValueStorage;
-  const copyKey = (await storage.getAllKeys()).find((key) => key.endsWith(id));
+  const [copyKey] = await listRecordKeys(storage, id);
   return { ...app, storage, copyKey, copies: selectCopies(app.store.getState()) };
+}
+
+async function listRecordKeys(storage, id) {
+  return (await storage.getAllKeys()).filter((key) => key.includes(id));
 }
 
 async function restartApp(services) {
@@ -114,16 +118,22 @@ describe('a MOC that is stored in segments', () => {
     expect(isEqual(selectMocs(restartedStore.getState()), [moc])).toBe(true);
   });
 
-  it('leaves no replaced segment after the next launch', async () => {
-    const { store, services, storage, moc } = await startWithLargeMoc();
-    const listMocKeys = async () =>
-      (await storage.getAllKeys()).filter((key) => key.includes(moc.id));
-    const { length: expectedKeyCount } = await listMocKeys();
+  it('leaves no replaced segment after a save', async () => {
+    const { store, storage, moc } = await startWithLargeMoc();
+    const expectedKeyCount = (await listRecordKeys(storage, moc.id)).length;
+
     await store.dispatch(saveMoc({ ...moc, title: 'Dockside Crane' }));
+
+    expect(await listRecordKeys(storage, moc.id)).toHaveLength(expectedKeyCount);
+  });
+
+  it('leaves only its tombstone after a deletion and a restart', async () => {
+    const { store, services, storage, moc } = await startWithLargeMoc();
+    await store.dispatch(deleteMocs([moc.id]));
 
     await restartApp(services);
 
-    expect(await listMocKeys()).toHaveLength(expectedKeyCount);
+    expect(await listRecordKeys(storage, moc.id)).toHaveLength(1);
   });
 });
 
