@@ -63,7 +63,12 @@ module.exports = defineConfig([
   {
     files: ['**/*.js'],
     languageOptions: {
-      globals: { __dirname: 'readonly', jest: 'readonly', afterEach: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        jest: 'readonly',
+        beforeEach: 'readonly',
+        afterEach: 'readonly',
+      },
     },
   },
 ]);

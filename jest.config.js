@@ -34,7 +34,10 @@ const phoneConfig = {
 };
 
 module.exports = {
+  // With an empty cache, a file's first test includes the transformation of the whole app.
   testTimeout: 120_000,
+  // Jest retains each file's modules, so a worker's heap grows until it restarts.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...phoneConfig,

@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { runCleanups } from './cleanups';
 
@@ -23,4 +24,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 15_000 });
 
-afterEach(runCleanups);
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+});
+
+// The library's own cleanup yields to the event loop first, with `act` still required. Responses
+// and timers that a finished test no longer waits for would then be reported as its mistakes.
+afterEach(async () => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await cleanupAsync();
+  await runCleanups();
+});

@@ -1,14 +1,13 @@
 import path from 'node:path';
 
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { act, render } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
 import { inMemoryContext, requireContext } from 'expo-router/internal/testing';
 import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 
 import * as rootLayoutRoute from '@/app/_layout';
 import { AppProviders } from '@/components/providers/AppProviders';
-import { registerCleanup } from '@/dev/testing/cleanups';
 import { startTestApp, type TestAppOptions } from '@/dev/testing/startTestApp';
 import type { AppStore } from '@/redux/types';
 
@@ -31,12 +30,11 @@ async function renderRoutes(context: RouteContext, initialUrl: string, options: 
     return children;
   }
 
-  const { unmount } = render(
+  await renderAsync(
     <AppProviders services={app.services} store={app.store}>
       <ExpoRoot context={context} location={initialUrl} wrapper={UrlRecorder} />
     </AppProviders>,
   );
-  registerCleanup(unmount);
 
   return {
     ...app,

@@ -4,6 +4,11 @@ import { Platform } from 'react-native';
 import { createCrashReporter } from './crashReporter';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+// The SDK starts cleanup intervals, some of them on import, which would outlive this file.
+jest.mock('@sentry/react-native', () => {
+  jest.spyOn(globalThis, 'setInterval').mockImplementation();
+  return jest.requireActual('@sentry/react-native');
+});
 
 const DSN = 'https://key@sentry.example.com/1';
 
