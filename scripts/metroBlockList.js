@@ -8,4 +8,6 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}`);
 }
 
-module.exports = { BLOCKED_PATH_PATTERNS: BLOCKED_DIRECTORIES.map(createDirectoryPattern) };
+const BLOCKED_PATH_PATTERNS = BLOCKED_DIRECTORIES.map(createDirectoryPattern);
+
+module.exports = { BLOCKED_PATH_PATTERNS };
