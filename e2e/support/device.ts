@@ -16,7 +16,7 @@ export interface Device {
 }
 
 /** Writes to the database of dev/browser/browserKeyValueStorage.ts. Runs in the page. */
-function writeStoredValue([key, value]: [string, object]) {
+function writeStoredValue({ key, value }: { key: string; value: object }) {
   return new Promise((resolve) => {
     const request = indexedDB.open('studshelf-values');
     request.onupgradeneeded = () => request.result.createObjectStore('values');
@@ -51,7 +51,7 @@ export async function setUpDevice(
 
   await page.goto(BLANK_PATH);
   await page.evaluate((url) => localStorage.setItem('apiBaseUrl', url), apiUrl);
-  await page.evaluate(writeStoredValue, ['preferences', { hasSeenWelcome }]);
+  await page.evaluate(writeStoredValue, { key: 'preferences', value: { hasSeenWelcome } });
 
   async function setOffline(value: boolean) {
     isOffline = value;
@@ -67,7 +67,7 @@ export async function setUpDevice(
     goOffline: () => setOffline(true),
     goOnline: () => setOffline(false),
     async storeSession({ user, token }) {
-      await page.evaluate(writeStoredValue, ['session:user', user]);
+      await page.evaluate(writeStoredValue, { key: 'session:user', value: user });
       await page.evaluate((value) => localStorage.setItem('sessionToken', value), token);
     },
   };
