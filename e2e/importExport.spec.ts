@@ -3,31 +3,19 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { listCopies, pushCopies } from './support/copies';
 import { expect, test } from './support/fixtures';
+import { pickFiles } from './support/photos';
 
-async function chooseFile(page: Page, content: string | Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+function chooseFile(page: Page, content: string | Buffer) {
+  const file = { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return pickFiles(page, 'Choose a file', file);
 }
 
 async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   return readFile(await (await download).path());
-}
-
-async function listCopies(account) {
-  const { data } = await account.http.get('/copies');
-  return data.records.filter((record) => record.deletedAt === null);
-}
-
-async function addCopy(account, fields) {
-  const copy = { id: randomUUID(), updatedAt: new Date().toISOString(), ...fields };
-  await account.http.put('/copies', { records: [copy] });
-  return copy;
 }
 
 test('a spreadsheet is imported once its questions are answered', async ({ page, account }) => {
@@ -77,7 +65,7 @@ test('an unknown number is corrected by searching the catalogue', async ({ page,
 });
 
 test('importing an export into the same account adds nothing', async ({ page, account, api }) => {
-  await addCopy(account, { itemId: (await api.findItem('10497-1')).id });
+  await pushCopies(account, [{ itemId: (await api.findItem('10497-1')).id }]);
   await page.goto('/export');
   const exportedFile = await downloadFile(page, 'Export CSV');
 
@@ -89,12 +77,12 @@ test('importing an export into the same account adds nothing', async ({ page, ac
 });
 
 test('the inventory report has the cover photo and the value', async ({ page, account, api }) => {
-  const copy = await addCopy(account, { itemId: (await api.findItem('10497-1')).id });
+  const [copyId] = await pushCopies(account, [{ itemId: (await api.findItem('10497-1')).id }]);
   const photo = await readFile('dev/sample-data/mocs/retro-rocket/photo-1.jpg');
   const form = new FormData();
   form.set('id', randomUUID());
   form.set('ownerType', 'copy');
-  form.set('ownerId', copy.id);
+  form.set('ownerId', copyId);
   form.set('mediaRole', 'photo');
   form.set('file', new File([photo], 'photo.jpg'));
   await account.http.post('/media', form);

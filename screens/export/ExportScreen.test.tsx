@@ -74,6 +74,12 @@ describe('the report', () => {
     expect(html).toMatch(/Some wear.*€0\.00/);
   });
 
+  it('states a wear grade once', async () => {
+    const html = await createReport([{ wearGrade: 3 }]);
+
+    expect(html.match(/Some wear/g)).toHaveLength(1);
+  });
+
   it('leaves out sold copies', async () => {
     const html = await createReport([{}, { soldAt: '2026-01-01', location: 'Gone' }]);
 
