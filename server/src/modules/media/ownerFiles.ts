@@ -42,6 +42,9 @@ export async function listOwnerFiles(
   database: QueryExecutor,
   owners: FileOwners,
 ): Promise<Map<string, OwnerFiles>> {
+  if (owners.ownerIds.length === 0) {
+    return new Map();
+  }
   const { id, ownerId, mediaRole, kind, sizeBytes, width, height } = mediaFiles;
   const rows = await database
     .select({ id, ownerId, mediaRole, kind, sizeBytes, width, height })

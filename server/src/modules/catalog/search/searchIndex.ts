@@ -10,6 +10,8 @@ import { MAX_TERM_COUNT, TermMatcher } from './termMatcher';
 import { tokenize, tokenizeWithoutBrand } from './tokenize';
 
 const UNKNOWN_YEAR_KEY = 10_000;
+/** Above this count, scanning every item in order is faster than sorting the matches. */
+const MAX_SORTED_MATCH_COUNT = 5000;
 
 export interface SearchRequest extends ItemFilters {
   query: string;
@@ -27,7 +29,6 @@ type SortOrders = Record<CatalogSort | 'browsing', Uint32Array>;
 
 export class SearchIndex {
   private readonly filter: ItemFilter;
-  private readonly matchBuffer: Uint32Array;
 
   private constructor(
     /** In relevance order; an item's index here is its document index. */
@@ -37,7 +38,6 @@ export class SearchIndex {
     private readonly matcher: TermMatcher,
   ) {
     this.filter = new ItemFilter(items);
-    this.matchBuffer = new Uint32Array(items.length);
   }
 
   static async build(unsortedDocuments: readonly SearchDocument[]): Promise<SearchIndex> {
@@ -69,9 +69,12 @@ export class SearchIndex {
       return { items: [], totalCount: 0 };
     }
     const isRanked = sort === 'relevance' && terms.length > 0;
-    const order = this.orders[sort === 'relevance' && !isRanked ? 'browsing' : sort];
-    const { masks, allTermsMask, wholeWordsMask } = this.matcher.matchTerms(terms);
-    const matchingIndexes = this.filterByMask(order, masks, allTermsMask);
+    const { masks, allTermsMask, wholeWordsMask, matchingIndexes } = this.matcher.matchTerms(terms);
+    // Ascending document indexes are the relevance order.
+    const order =
+      isRanked && matchingIndexes.length <= MAX_SORTED_MATCH_COUNT
+        ? matchingIndexes.sort()
+        : this.orders[sort === 'relevance' && !isRanked ? 'browsing' : sort];
     const passesFilters = this.filter.createPredicate(request);
     const getWholeWordTier = this.createWholeWordRanking(terms);
 
@@ -79,10 +82,10 @@ export class SearchIndex {
     const tiers: [number[], number[], number[], number[]] = [[], [], [], []];
     let totalCount = 0;
     // An indexed loop, because iterating with for-of takes ten times as long here.
-    for (let position = 0; position < matchingIndexes.length; position += 1) {
-      const index = matchingIndexes[position] ?? 0;
-      if (passesFilters(index)) {
-        const mask = masks[index] ?? 0;
+    for (let position = 0; position < order.length; position += 1) {
+      const index = order[position] ?? 0;
+      const mask = masks[index] ?? 0;
+      if ((mask & allTermsMask) === allTermsMask && passesFilters(index)) {
         const hasWholeWords = isRanked && (mask & wholeWordsMask) === wholeWordsMask;
         const tier = tiers[hasWholeWords ? getWholeWordTier(index) : 3];
         if (tier.length < offset + limit) {
@@ -93,20 +96,6 @@ export class SearchIndex {
     }
     const pageIndexes = tiers.flat().slice(offset, offset + limit);
     return { items: selectByIndexes(this.items, pageIndexes), totalCount };
-  }
-
-  /** The result is valid until the next call. This loop visits every item, so it does nothing else. */
-  private filterByMask(order: Uint32Array, masks: Int32Array, requiredMask: number): Uint32Array {
-    const { matchBuffer } = this;
-    let matchCount = 0;
-    for (let position = 0; position < order.length; position += 1) {
-      const index = order[position] ?? 0;
-      if (((masks[index] ?? 0) & requiredMask) === requiredMask) {
-        matchBuffer[matchCount] = index;
-        matchCount += 1;
-      }
-    }
-    return matchBuffer.subarray(0, matchCount);
   }
 
   private createWholeWordRanking(terms: readonly string[]): (index: number) => 0 | 1 | 2 {

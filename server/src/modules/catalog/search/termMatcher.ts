@@ -21,11 +21,16 @@ export interface TermMatches {
   allTermsMask: number;
   /** Set in a document's mask when every term matches a whole word or number. */
   wholeWordsMask: number;
+  /** The documents that match every term, unordered, and valid as long as `masks`. */
+  matchingIndexes: Uint32Array;
 }
 
 /** Decides which of a query's terms each document matches. */
 export class TermMatcher {
   private readonly spelling: SpellingIndex;
+  private readonly matchingIndexes: Uint32Array;
+  private matchCount = 0;
+  private allTermsMask = 0;
 
   private constructor(
     private readonly words: InvertedIndex,
@@ -34,6 +39,7 @@ export class TermMatcher {
     private readonly masks: Int32Array,
   ) {
     this.spelling = new SpellingIndex(words.tokens);
+    this.matchingIndexes = new Uint32Array(masks.length);
   }
 
   static async build(documents: readonly SearchDocument[]): Promise<TermMatcher> {
@@ -51,6 +57,8 @@ export class TermMatcher {
 
   matchTerms(terms: readonly string[]): TermMatches {
     this.masks.fill(0);
+    this.matchCount = 0;
+    this.allTermsMask = (1 << terms.length) - 1;
     terms.forEach((term, startIndex) => {
       const maxLength = Math.min(MAX_JOINED_TERM_COUNT, terms.length - startIndex);
       for (let length = 1; length <= maxLength; length += 1) {
@@ -60,8 +68,12 @@ export class TermMatcher {
       this.markCorrections(term, 1 << startIndex);
     });
     this.markUnfinishedTerm(terms);
-    const allTermsMask = (1 << terms.length) - 1;
-    return { masks: this.masks, allTermsMask, wholeWordsMask: allTermsMask << WHOLE_WORD_SHIFT };
+    return {
+      masks: this.masks,
+      allTermsMask: this.allTermsMask,
+      wholeWordsMask: this.allTermsMask << WHOLE_WORD_SHIFT,
+      matchingIndexes: this.matchingIndexes.subarray(0, this.matchCount),
+    };
   }
 
   /** Adjacent terms can be one word ("star fighter") or one number ("214.10-1"). */
@@ -107,10 +119,16 @@ export class TermMatcher {
   }
 
   private markDocuments(postings: Uint32Array, mask: number): void {
-    const { masks } = this;
+    const { masks, allTermsMask } = this;
     for (let position = 0; position < postings.length; position += 1) {
       const documentIndex = postings[position] ?? 0;
-      masks[documentIndex] = (masks[documentIndex] ?? 0) | mask;
+      const previousMask = masks[documentIndex] ?? 0;
+      masks[documentIndex] = previousMask | mask;
+      const unmatchedTermsMask = allTermsMask & ~previousMask;
+      if (unmatchedTermsMask !== 0 && (unmatchedTermsMask & ~mask) === 0) {
+        this.matchingIndexes[this.matchCount] = documentIndex;
+        this.matchCount += 1;
+      }
     }
   }
 }
