@@ -1,6 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { isUuidIn } from '../../db/columns';
 import type { QueryExecutor } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../http/cursor';
 import { instantSchema, PAGE_SIZE, uuidSchema } from '../../http/schemas';
@@ -26,7 +28,7 @@ function listMocPhotos(database: QueryExecutor, mocIds: string[]) {
   return database
     .select({ id, userId, ownerId, kind, sizeBytes, width, height })
     .from(mediaFiles)
-    .where(and(inArray(ownerId, mocIds), eq(ownerType, 'moc'), eq(mediaRole, 'photo')))
+    .where(and(isUuidIn(ownerId, mocIds), eq(ownerType, 'moc'), eq(mediaRole, 'photo')))
     .orderBy(mediaFiles.syncVersion);
 }
 
@@ -35,9 +37,10 @@ async function attachCoverPhotos(database: QueryExecutor, rows: GalleryRow[]) {
     database,
     rows.map((row) => row.id),
   );
+  const photosByMocId = groupBy(photos, (photo) => photo.ownerId);
   return rows.flatMap((row): GalleryItem[] => {
     const { id, title, userId, builderName, partCount, photoIds, publishedAt } = row;
-    const mocPhotos = photos.filter((photo) => photo.ownerId === id && photo.userId === userId);
+    const mocPhotos = (photosByMocId[id] ?? []).filter((photo) => photo.userId === userId);
     const [coverPhoto] = sortFilesByIds(mocPhotos, photoIds);
     // The last photo can be deleted between the two queries.
     if (!coverPhoto || !publishedAt) {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { Transaction } from '../../db/database';
@@ -32,7 +33,8 @@ function* buildObservations(rowsByItemId: Map<string, SaleRow[]>) {
   // MySQL inserts fastest in key order.
   for (const itemId of [...rowsByItemId.keys()].sort()) {
     const countsByContent = new Map<string, number>();
-    for (const { grade, price, currency, soldAt, source } of rowsByItemId.get(itemId) ?? []) {
+    const itemRows = sortBy(rowsByItemId.get(itemId) ?? [], ['soldAt']);
+    for (const { grade, price, currency, soldAt, source } of itemRows) {
       const content = [grade, price, currency, soldAt, source].join();
       const equalRowCount = countsByContent.get(content) ?? 0;
       countsByContent.set(content, equalRowCount + 1);

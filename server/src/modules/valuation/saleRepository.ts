@@ -1,5 +1,6 @@
-import { and, between, count, eq, inArray, isNull, ne } from 'drizzle-orm';
+import { and, between, count, eq, isNull, ne } from 'drizzle-orm';
 
+import { isUuidIn } from '../../db/columns';
 import type { QueryExecutor } from '../../db/database';
 import { users } from '../auth/tables';
 import { copies } from '../copies/tables';
@@ -57,7 +58,7 @@ async function listImportedSales(
     .from(saleObservations)
     .where(
       and(
-        inArray(saleObservations.itemId, itemIds),
+        isUuidIn(saleObservations.itemId, itemIds),
         between(saleObservations.soldAt, dateRange.startDate, dateRange.endDate),
       ),
     );
@@ -93,7 +94,7 @@ async function listSharedSales(
     .where(
       and(
         isSharedSaleBetween(dateRange),
-        inArray(copies.itemId, itemIds),
+        isUuidIn(copies.itemId, itemIds),
         isNull(users.suspendedAt),
       ),
     )
