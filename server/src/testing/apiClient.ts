@@ -64,5 +64,3 @@ export async function signUpTestUser(baseUrl: string, fields: { displayName?: st
     email: user.email as string,
   };
 }
-
-export type TestUser = Awaited<ReturnType<typeof signUpTestUser>>;
