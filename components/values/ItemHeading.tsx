@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ItemImage } from '@/components/artwork/ItemImage';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/primitives/AppText';
+import { useIsLargeText } from '@/components/theme';
 import type { ItemSummary } from '@/redux/api/generated/studshelfApi';
 import { formatItemNumber } from '@/utils/formatItemNumber';
 
@@ -20,9 +21,6 @@ interface ItemHeadingProps {
   children?: ReactNode;
 }
 
-/** Above this scale, an amount beside the name leaves it too little room for whole words. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
 /** An item's image, name and number, with an amount at the end of the row. */
 export function ItemHeading({
   item,
@@ -32,7 +30,8 @@ export function ItemHeading({
   amountText,
   children,
 }: ItemHeadingProps) {
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  // With large text, an amount beside the name leaves it too little room for whole words.
+  const isStacked = useIsLargeText();
   const amounts = (
     <Column
       gap="xxs"

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/cards/Card';
 import { RangeBar } from '@/components/feedback/RangeBar';
 import { Column } from '@/components/layout/Column';
@@ -64,7 +66,7 @@ export function ValuePanel({ item, valueRanges }: ValuePanelProps) {
         <AppText role="heading" variant="overline" color="textMuted">
           Market value
         </AppText>
-        <Row gap="sm" isWrapping>
+        <Row gap="sm" isWrapping style={styles.badges}>
           {computedAt !== null && (
             <AppText variant="caption" color="textMuted">
               {formatComputationAge(computedAt, clock.getCurrentTime())}
@@ -83,3 +85,5 @@ export function ValuePanel({ item, valueRanges }: ValuePanelProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });
