@@ -86,20 +86,20 @@ export function MatchedBoxDetails({ box }: { box: ScannedBoxWithOwnership }) {
         </Row>
         {progress && <SeriesProgressBar progress={progress} />}
       </Column>
-      <Row>
+      <Row isWrapping>
         <WishlistButton item={item} />
         <Button
           label="Checklist"
           variant="secondary"
           size="small"
-          flex={2}
+          style={styles.button}
           onPress={() => router.push(`/series/${encodeURIComponent(series.number)}`)}
         />
         <Button
           label="Add copy"
           icon="add"
           size="small"
-          flex={3}
+          style={styles.button}
           onPress={() => requireSignIn(openCopyEditor)}
         />
       </Row>
@@ -107,4 +107,8 @@ export function MatchedBoxDetails({ box }: { box: ScannedBoxWithOwnership }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACING.md }, seriesName: { flex: 1 } });
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.md },
+  seriesName: { flex: 1 },
+  button: { flexGrow: 1 },
+});
