@@ -272,3 +272,26 @@ describe('the parts list', () => {
     expect(await screen.findByText('Tile 2999')).toBeOnTheScreen();
   });
 });
+
+describe('navigation', () => {
+  it('explains why a MOC that has not synced cannot be viewed', async () => {
+    await renderEditor({});
+
+    await pressButton('View MOC');
+
+    expect(await screen.findByText('You can view this MOC once it has synced.')).toBeOnTheScreen();
+  });
+
+  it('opens My MOCs after a deletion', async () => {
+    const { getUrl } = await renderEditor({});
+
+    await pressButton('Delete');
+    await userEvent.press(
+      within(await screen.findByLabelText('Delete this MOC?')).getByRole('button', {
+        name: 'Delete',
+      }),
+    );
+
+    await waitFor(() => expect(getUrl()).toBe('/mocs'));
+  });
+});
