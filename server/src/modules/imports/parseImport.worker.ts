@@ -1,28 +1,29 @@
-import { ImportFileError } from './ImportFileError';
-import { parseImportFile, type ParsedFile, type ParseRequest } from './parseImportFile';
+import type { MessagePort } from 'node:worker_threads';
 
-const ROWS_PER_BATCH = 1_000;
+import { ImportFileError } from './ImportFileError';
+import { parseImportFile, type ImportSummary, type ParseRequest } from './parseImportFile';
+
+export interface ParseTask extends ParseRequest {
+  /** Receives each RowBatch as JSON, which is faster than a structured clone, and then null. */
+  batchPort: MessagePort;
+}
 
 export type ParseFailure = Pick<ImportFileError, 'failureCause' | 'message' | 'lineNumber'>;
 
-/** Rows cross to the main thread as JSON batches, since cloning them at once would block it. */
-export type SerializedFile = Omit<ParsedFile, 'sourceRows'> & { rowBatches: string[] };
-
-export default async function parseImport(
-  request: ParseRequest,
-): Promise<SerializedFile | ParseFailure> {
+export default async function parseImport({
+  batchPort,
+  ...request
+}: ParseTask): Promise<ImportSummary | ParseFailure> {
   try {
-    const { sourceRows, ...parsedFile } = await parseImportFile(request);
-    const rowBatches: string[] = [];
-    for (let offset = 0; offset < sourceRows.length; offset += ROWS_PER_BATCH) {
-      rowBatches.push(JSON.stringify(sourceRows.slice(offset, offset + ROWS_PER_BATCH)));
-    }
-    return { ...parsedFile, rowBatches };
+    return await parseImportFile(request, (batch) => batchPort.postMessage(JSON.stringify(batch)));
   } catch (error) {
     if (!(error instanceof ImportFileError)) {
       throw error;
     }
     const { failureCause, message, lineNumber } = error;
     return { failureCause, message, lineNumber };
+  } finally {
+    // An idle thread of the pool is blocked, so closing the port would not reach the receiver.
+    batchPort.postMessage(null);
   }
 }

@@ -12,6 +12,8 @@ describe('hasObjectionableWords', () => {
     'Two cockpits',
     'Peacock assembly',
     'Moby Dick',
+    'Ann Cummings',
+    'Tom Dickson',
     'Scunthorpe station',
     'Wankel engine',
     'Shiitake cottage',

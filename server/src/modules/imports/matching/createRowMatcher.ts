@@ -14,8 +14,13 @@ const MAX_SUGGESTED_ROW_COUNT = 2_000;
 
 type MatchResult = ImportRow | ImportRowError;
 
+export type RowMatcher = (sourceRows: SourceRow[]) => Promise<MatchResult[]>;
+
 /** Returns a function that turns each source row of one file into a row or a row error. */
-export async function createRowMatcher(context: MatchContext, target: ImportTarget) {
+export async function createRowMatcher(
+  context: MatchContext,
+  target: ImportTarget,
+): Promise<RowMatcher> {
   const matchColor = await createColorMatcher(context);
   let suggestedRowCount = 0;
 

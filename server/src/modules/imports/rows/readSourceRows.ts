@@ -8,34 +8,25 @@ import type { ImportTarget, SourceRow } from './sourceRow';
 
 const TOTAL_LABEL = /^(?:(?:grand|sub)?totals?(?:qty)?|sum|summe|gesamt)$/;
 
-interface SourceRows {
-  sourceRows: SourceRow[];
-  /** Rows that list nothing: totals, repeated headers, excluded items, and items neither owned nor wanted. */
-  ignoredRowCount: number;
+/** Studio writes the totals on the row below their labels. */
+export function dropFooter(rows: TableRow[], context: FileContext): TableRow[] {
+  const footerIndex =
+    context.layout.format === 'studio_parts'
+      ? rows.findIndex((row) => isTotalRow(new RowReader(row, context)))
+      : -1;
+  return footerIndex === -1 ? rows : rows.slice(0, footerIndex);
 }
 
+/** Returns none for a total, a repeated header, and an item that is neither owned nor wanted. */
 export function readSourceRows(
-  rows: TableRow[],
+  tableRow: TableRow,
   context: FileContext,
   target: ImportTarget,
-): SourceRows {
-  const sourceRows: SourceRow[] = [];
-  let ignoredRowCount = 0;
-  let isInFooter = false;
-  for (const row of rows) {
-    const reader = new RowReader(row, context);
-    const isTotal = isTotalRow(reader);
-    // Studio writes the totals on the row below their labels.
-    isInFooter ||= isTotal && context.layout.format === 'studio_parts';
-    const isData = !isInFooter && !isTotal && !isRepeatedHeader(reader) && !isExcluded(reader);
-    const listedRows = isData ? readListedRows(reader, target) : [];
-    sourceRows.push(...listedRows);
-    ignoredRowCount += listedRows.length === 0 ? 1 : 0;
+): SourceRow[] {
+  const reader = new RowReader(tableRow, context);
+  if (isTotalRow(reader) || isRepeatedHeader(reader) || isExcluded(reader)) {
+    return [];
   }
-  return { sourceRows, ignoredRowCount };
-}
-
-function readListedRows(reader: RowReader, target: ImportTarget): SourceRow[] {
   const rows = target === 'parts' ? [readPartRow(reader)] : readCollectionRows(reader);
   return hasExtraCells(reader)
     ? rows.map((row) => ({ ...row, errorCode: row.errorCode ?? 'extra_cells' }))
