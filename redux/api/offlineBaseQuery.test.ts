@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { waitFor } from '@testing-library/react-native';
 
 import { launchStore, startTestApp } from '@/dev/testing/startTestApp';
@@ -102,6 +104,17 @@ describe('reference data', () => {
     await waitFor(() =>
       expect(getCatalogFacets.select()(restartedStore.getState()).data.themes).toEqual(['new']),
     );
+  });
+
+  it('is stored before it is returned', async () => {
+    const { server, services, store } = await startTestApp();
+    server.setResponse('GET /catalog/facets', { themes: [] });
+    const { multiSet, getAllKeys } = services.keyValueStorage;
+    services.keyValueStorage.multiSet = (entries) => setImmediate().then(() => multiSet(entries));
+
+    await store.dispatch(getCatalogFacets.initiate());
+
+    expect(await getAllKeys()).toContainEqual(expect.stringContaining('/catalog/facets'));
   });
 
   it('is reused when the server confirms its ETag', async () => {

@@ -47,7 +47,7 @@ async function queryWithCache(request: ApiRequest, policy: OfflinePolicy, api: B
     const response = await sendRequest(httpClient, { ...request, headers, timeoutMs }, api.signal);
     const unchangedBody = response.status === 304 ? equivalent?.body : undefined;
     if (getUserId(api) === userId) {
-      responseCache
+      const write = responseCache
         .writeResponse(key, {
           body: unchangedBody ?? JSON.stringify(response.data),
           etag: response.headers.etag ?? null,
@@ -56,6 +56,10 @@ async function queryWithCache(request: ApiRequest, policy: OfflinePolicy, api: B
           savedAt: clock.getCurrentTime(),
         })
         .catch(crashReporter.reportError);
+      // Reference data that was shown must be available offline, even if the app closes at once.
+      if (policy.pool === 'reference') {
+        await write;
+      }
     }
     return { data: unchangedBody ? JSON.parse(unchangedBody) : response.data };
   } catch (thrownError) {
