@@ -41,6 +41,8 @@ export class CatalogSnapshot {
   /** The sets of the latest import, in relevance order. */
   readonly listedSets: readonly ItemSummary[];
   readonly facets: CatalogFacets;
+  readonly itemCount: number;
+  private readonly moldGroupKeys: Uint32Array;
   private readonly entries: readonly CatalogEntry[];
   private readonly colorById: Map<number, Color>;
   private readonly bagCodeByCode: Map<string, BagCode>;
@@ -56,6 +58,8 @@ export class CatalogSnapshot {
     this.bagCodes = data.bagCodes;
     this.listedSets = searchIndex.items.filter(({ type }) => type === 'set');
     this.facets = computeFacets(searchIndex.items);
+    this.itemCount = data.entries.length;
+    this.moldGroupKeys = new Uint32Array(data.entries.map((entry) => entry.moldGroupKey));
     this.entries = data.entries;
     this.colorById = new Map(data.colors.map((color) => [color.id, color]));
     this.bagCodeByCode = new Map(data.bagCodes.map((bagCode) => [bagCode.code, bagCode]));
@@ -124,26 +128,40 @@ export class CatalogSnapshot {
     return this.lookups.entryById.get(partId)?.colorVariants ?? [];
   }
 
-  /** Returns a number that all mold variants of a part share. */
-  getMoldGroupKey(partId: string): number | undefined {
-    return this.lookups.entryById.get(partId)?.moldGroupKey;
+  /** Returns a number below `itemCount` that all mold variants of a part share. */
+  getMoldGroupKey(partId: string): number {
+    const entry = this.lookups.entryById.get(partId);
+    if (!entry) {
+      throw new Error(`partId ${partId} is not in the catalog`);
+    }
+    return entry.moldGroupKey;
   }
 
   /**
    * Visits the parts of a set or minifig, through its minifigs and its sets. Spares are left out: a
    * set does not need them, and a copy counts as complete without them.
    */
-  forEachContainedPart(itemId: string, visitPart: PartVisitor<CatalogEntry>): void {
-    const entry = this.lookups.entryById.get(itemId);
-    if (!entry) {
-      return;
-    }
-    this.contentsIndex.forEachPartKey(entry.key, (partKey, colorId, quantity) => {
-      const part = this.entries[partKey];
+  forEachContainedPart(itemId: string, visitPart: PartVisitor<ItemSummary>): void {
+    this.forEachPartKey(itemId, (partKey, colorId, quantity) => {
+      const part = this.entries[partKey]?.item;
       if (part) {
         visitPart(part, colorId, quantity);
       }
     });
+  }
+
+  /** Like forEachContainedPart, with each part's mold group key, which is faster to look up. */
+  forEachContainedMoldGroup(itemId: string, visitMoldGroup: PartVisitor<number>): void {
+    this.forEachPartKey(itemId, (partKey, colorId, quantity) =>
+      visitMoldGroup(this.moldGroupKeys[partKey] ?? partKey, colorId, quantity),
+    );
+  }
+
+  private forEachPartKey(itemId: string, visitPart: PartVisitor<number>): void {
+    const entry = this.lookups.entryById.get(itemId);
+    if (entry) {
+      this.contentsIndex.forEachPartKey(entry.key, visitPart);
+    }
   }
 }
 

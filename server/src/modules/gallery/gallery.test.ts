@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { PAGE_SIZE } from '../../http/schemas';
@@ -29,6 +31,16 @@ describe('GET /gallery', () => {
 
     const [item] = (await server.guest.get('/gallery')).body.items;
     expect(item.coverPhoto.storageKey).toBe(secondPhoto.id);
+  });
+
+  it('uses the next photo as the cover until the first has been uploaded', async () => {
+    const builder = await server.signUp();
+    const moc = await createMocWithPhoto(builder);
+
+    await writeMoc(builder, moc.id, { photoIds: [randomUUID(), moc.photo.id] });
+
+    const [item] = (await server.guest.get('/gallery')).body.items;
+    expect(item.coverPhoto.storageKey).toBe(moc.photo.id);
   });
 
   it('names the builder without an email address', async () => {

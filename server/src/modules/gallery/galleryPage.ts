@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -23,21 +23,35 @@ const cursorSchema = z.object({
   id: uuidSchema,
 });
 
-function listMocPhotos(database: QueryExecutor, mocIds: string[]) {
+function listMocPhotos(database: QueryExecutor, condition: SQL) {
   const { id, userId, ownerType, ownerId, mediaRole, kind, sizeBytes, width, height } = mediaFiles;
   return database
     .select({ id, userId, ownerId, kind, sizeBytes, width, height })
     .from(mediaFiles)
-    .where(and(isUuidIn(ownerId, mocIds), eq(ownerType, 'moc'), eq(mediaRole, 'photo')))
+    .where(and(condition, eq(ownerType, 'moc'), eq(mediaRole, 'photo')))
     .orderBy(mediaFiles.syncVersion);
 }
 
+/** Reads only each MOC's first photo, unless one of those has not been uploaded. */
+async function listCoverCandidates(database: QueryExecutor, rows: GalleryRow[]) {
+  const firstPhotoIds = rows.flatMap((row) => row.photoIds.slice(0, 1));
+  const firstPhotos = await listMocPhotos(database, isUuidIn(mediaFiles.id, firstPhotoIds));
+  const photoById = new Map(firstPhotos.map((photo) => [photo.id, photo]));
+  const hasEveryFirstPhoto = rows.every(({ id, userId, photoIds }) => {
+    const photo = photoById.get(photoIds[0] ?? '');
+    return photo?.ownerId === id && photo.userId === userId;
+  });
+  const mocIds = rows.map((row) => row.id);
+  return hasEveryFirstPhoto
+    ? firstPhotos
+    : listMocPhotos(database, isUuidIn(mediaFiles.ownerId, mocIds));
+}
+
 async function attachCoverPhotos(database: QueryExecutor, rows: GalleryRow[]) {
-  const photos = await listMocPhotos(
-    database,
-    rows.map((row) => row.id),
+  const photosByMocId = groupBy(
+    await listCoverCandidates(database, rows),
+    (photo) => photo.ownerId,
   );
-  const photosByMocId = groupBy(photos, (photo) => photo.ownerId);
   return rows.flatMap((row): GalleryItem[] => {
     const { id, title, userId, builderName, partCount, photoIds, publishedAt } = row;
     const mocPhotos = (photosByMocId[id] ?? []).filter((photo) => photo.userId === userId);

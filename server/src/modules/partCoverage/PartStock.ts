@@ -5,25 +5,30 @@ type QuantityByColorId = Map<number, number>;
 
 /** The owned quantities of `trackedParts`, by color. Mold variants share one quantity. */
 export class PartStock {
-  private readonly quantitiesByMoldGroupKey = new Map<number | undefined, QuantityByColorId>();
+  private readonly quantitiesByMoldGroupKey = new Map<number, QuantityByColorId>();
+  /** 1 at each tracked key. Most owned parts are not tracked, and this is faster than the map. */
+  private readonly trackedFlags: Uint8Array;
 
   constructor(
     private readonly catalog: CatalogSnapshot,
     trackedParts: ItemSummary[],
   ) {
+    this.trackedFlags = new Uint8Array(catalog.itemCount);
     for (const part of trackedParts) {
-      this.quantitiesByMoldGroupKey.set(catalog.getMoldGroupKey(part.id), new Map());
+      const moldGroupKey = catalog.getMoldGroupKey(part.id);
+      this.trackedFlags[moldGroupKey] = 1;
+      this.quantitiesByMoldGroupKey.set(moldGroupKey, new Map());
     }
   }
 
   addPart(part: ItemSummary, colorId: number, quantity: number): void {
-    addQuantity(this.findQuantities(part), colorId, quantity);
+    this.addQuantity(this.catalog.getMoldGroupKey(part.id), colorId, quantity);
   }
 
   /** Adds every part of one set or minifig. */
   addInventory(item: ItemSummary): void {
-    this.catalog.forEachContainedPart(item.id, ({ moldGroupKey }, colorId, quantity) =>
-      addQuantity(this.quantitiesByMoldGroupKey.get(moldGroupKey), colorId, quantity),
+    this.catalog.forEachContainedMoldGroup(item.id, (moldGroupKey, colorId, quantity) =>
+      this.addQuantity(moldGroupKey, colorId, quantity),
     );
   }
 
@@ -45,13 +50,11 @@ export class PartStock {
   private findQuantities(part: ItemSummary): QuantityByColorId | undefined {
     return this.quantitiesByMoldGroupKey.get(this.catalog.getMoldGroupKey(part.id));
   }
-}
 
-/** `quantities` is undefined for a part that is not tracked. */
-function addQuantity(
-  quantities: QuantityByColorId | undefined,
-  colorId: number,
-  quantity: number,
-): void {
-  quantities?.set(colorId, (quantities.get(colorId) ?? 0) + quantity);
+  private addQuantity(moldGroupKey: number, colorId: number, quantity: number): void {
+    if (this.trackedFlags[moldGroupKey] === 1) {
+      const quantities = this.quantitiesByMoldGroupKey.get(moldGroupKey);
+      quantities?.set(colorId, (quantities.get(colorId) ?? 0) + quantity);
+    }
+  }
 }

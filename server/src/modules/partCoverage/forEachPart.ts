@@ -20,6 +20,6 @@ export function forEachPart(
     return;
   }
   catalog.forEachContainedPart(item.id, (part, partColorId, partQuantity) =>
-    visitPart(part.item, partColorId, partQuantity * quantity),
+    visitPart(part, partColorId, partQuantity * quantity),
   );
 }
