@@ -1,16 +1,17 @@
-import { buildItemSummary, buildSetIndexPage } from '@/dev/testing/buildCatalogItem';
+import { buildSetIndexPage } from '@/dev/testing/buildCatalogItem';
+import { buildItem } from '@/dev/testing/buildItem';
 import { DEFAULT_CATALOG_FILTERS } from '@/utils/catalogFilters';
 import { searchSetIndex, unpackSetIndex } from '@/utils/setIndex';
 
 const SETS = [
-  buildItemSummary({
+  buildItem({
     number: '75355-1',
     name: 'X-Wing Starfighter',
     theme: 'Star Wars',
     year: 2023,
   }),
-  buildItemSummary({ number: '10362-1', name: 'French Café', year: 2025 }),
-  buildItemSummary({ number: '1036-1', name: 'Bricks 2 x 4', year: 1985 }),
+  buildItem({ number: '10362-1', name: 'French Café', year: 2025 }),
+  buildItem({ number: '1036-1', name: 'Bricks 2 x 4', year: 1985 }),
 ];
 const indexedSets = unpackSetIndex([buildSetIndexPage(SETS)]);
 

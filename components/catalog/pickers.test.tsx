@@ -1,10 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  buildCatalogItem,
-  buildCatalogPage,
-  buildItemSummary,
-} from '@/dev/testing/buildCatalogItem';
+import { buildCatalogItem, buildCatalogPage } from '@/dev/testing/buildCatalogItem';
+import { buildItem } from '@/dev/testing/buildItem';
 import { renderScreen } from '@/dev/testing/renderApp';
 
 import { ColorPickerSheet } from './ColorPickerSheet';
@@ -12,7 +9,7 @@ import { ItemPickerSheet } from './ItemPickerSheet';
 
 describe('ItemPickerSheet', () => {
   it('searches the given type and reports the chosen item', async () => {
-    const brick = buildItemSummary({ type: 'part', number: '3001', name: 'Brick 2 x 4' });
+    const brick = buildItem({ type: 'part', number: '3001', name: 'Brick 2 x 4' });
     const onSelect = jest.fn();
     await renderScreen(
       <ItemPickerSheet

@@ -1,4 +1,4 @@
-import { buildItemSummary } from '@/dev/testing/buildCatalogItem';
+import { buildItem } from '@/dev/testing/buildItem';
 import type { BagCodeEntry } from '@/redux/api/generated/studshelfApi';
 
 export function buildBagCodeEntry(
@@ -8,8 +8,8 @@ export function buildBagCodeEntry(
 ): BagCodeEntry {
   return {
     code,
-    item: buildItemSummary({ type: 'minifig', number: `fig-${code}`, name }),
-    boxedSet: buildItemSummary({ number: `71045-${code.at(-1)}`, name }),
+    item: buildItem({ type: 'minifig', number: `fig-${code}`, name }),
+    boxedSet: buildItem({ number: `71045-${code.at(-1)}`, name }),
     series: { number: '71045', name: 'Series 25' },
     isConfirmed: true,
     valueRanges: [],

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { buildItem } from '@/dev/testing/buildItem';
 import type {
   CatalogItem,
   CatalogPage,
@@ -8,23 +7,9 @@ import type {
   SetIndexPage,
 } from '@/redux/api/generated/studshelfApi';
 
-export function buildItemSummary(overrides: Partial<ItemSummary> = {}): ItemSummary {
-  return {
-    id: randomUUID(),
-    type: 'set',
-    number: '10497-1',
-    name: 'Galaxy Explorer',
-    theme: 'Icons',
-    year: 2022,
-    pieces: 1254,
-    imageUrl: null,
-    ...overrides,
-  };
-}
-
 export function buildCatalogItem(overrides: Partial<CatalogItem> = {}): CatalogItem {
   return {
-    ...buildItemSummary(),
+    ...buildItem(),
     bagCodes: [],
     series: null,
     counterparts: [],

@@ -1,11 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import {
-  buildCatalogPage,
-  buildItemSummary,
-  buildSetIndexPage,
-} from '@/dev/testing/buildCatalogItem';
+import { buildCatalogPage, buildSetIndexPage } from '@/dev/testing/buildCatalogItem';
+import { buildItem } from '@/dev/testing/buildItem';
 import { renderScreen } from '@/dev/testing/renderApp';
 import { addRecentItem } from '@/lib/storage/recentItemsStorage';
 import { catalogApi } from '@/redux/api/catalogApi';
@@ -13,8 +10,8 @@ import { saveCopies } from '@/redux/sync/saveRecords';
 
 import { CatalogScreen } from './CatalogScreen';
 
-const explorer = buildItemSummary();
-const castle = buildItemSummary({ number: '31120-1', name: 'Medieval Castle', theme: 'Creator' });
+const explorer = buildItem();
+const castle = buildItem({ number: '31120-1', name: 'Medieval Castle', theme: 'Creator' });
 const FACETS = { themes: [{ name: 'Icons', itemCount: 1 }], minYear: 1990, maxYear: 2026 };
 
 async function renderCatalog(options = {}) {
@@ -153,7 +150,7 @@ describe('offline', () => {
 
   it('finds a set on any page of the stored index', async () => {
     const app = await renderCatalog();
-    const bonsai = buildItemSummary({ number: '10281-1', name: 'Bonsai Tree' });
+    const bonsai = buildItem({ number: '10281-1', name: 'Bonsai Tree' });
     app.server.setHandler('GET /catalog/set-index', (context) =>
       context.json(
         context.req.query('cursor')
@@ -172,7 +169,7 @@ describe('offline', () => {
 
   it('lists the recently viewed items', async () => {
     const app = await renderCatalog();
-    await addRecentItem(app.services.keyValueStorage, buildItemSummary({ name: 'Brick 2 x 4' }));
+    await addRecentItem(app.services.keyValueStorage, buildItem({ name: 'Brick 2 x 4' }));
 
     await app.setOnline(false);
 

@@ -18,7 +18,7 @@ interface GalleryGridProps {
 }
 
 export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
-  const { items, paging, isCached, isError, isRefreshing, refresh } = search;
+  const { items, paging, isCached, isError, isRefreshing, refreshGallery } = search;
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const banner = items && (
@@ -26,7 +26,7 @@ export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
       <ConnectionBanner
         message="Showing your last results"
         hasRequestFailed={isCached || isError}
-        onRetry={refresh}
+        onRetry={refreshGallery}
       />
     </View>
   );
@@ -52,7 +52,11 @@ export function GalleryGrid({ search, placeholder }: GalleryGridProps) {
       // Otherwise a newly published MOC would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.primary} />
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshGallery}
+          tintColor={colors.primary}
+        />
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

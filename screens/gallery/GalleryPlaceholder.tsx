@@ -15,7 +15,7 @@ interface GalleryPlaceholderProps {
 export function GalleryPlaceholder({ search, onClearQuery }: GalleryPlaceholderProps) {
   if (!search.items) {
     return search.isError ? (
-      <LoadErrorState onRetry={search.refresh} />
+      <LoadErrorState onRetry={search.refreshGallery} />
     ) : (
       <GallerySkeleton rowCount={3} />
     );

@@ -23,7 +23,7 @@ export function useGallerySearch(queryText: string) {
   const pages = isTyping ? undefined : request.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
 
-  async function refresh() {
+  async function refreshGallery() {
     setIsRefreshing(true);
     await request.refetch();
     setIsRefreshing(false);
@@ -35,7 +35,7 @@ export function useGallerySearch(queryText: string) {
     isCached: getCachedAt(pages?.[0]) !== null,
     isError: !isTyping && request.isError && !request.isFetchNextPageError,
     isRefreshing,
-    refresh,
+    refreshGallery,
     paging: request,
   };
 }

@@ -4,16 +4,16 @@ import { buildBagCodeEntry } from '@/dev/testing/buildBagCodeEntry';
 import {
   buildCatalogItem,
   buildContentRow,
-  buildItemSummary,
   buildSetIndexPage,
 } from '@/dev/testing/buildCatalogItem';
+import { buildItem } from '@/dev/testing/buildItem';
 import { renderApp } from '@/dev/testing/renderApp';
 import { saveCopies } from '@/redux/sync/saveRecords';
 
 const RED = { id: 4, name: 'Red', rgb: 'C91A09', isTransparent: false };
-const brick = buildItemSummary({ type: 'part', number: '3001', name: 'Brick 2 x 4' });
-const plate = buildItemSummary({ type: 'part', number: '3023', name: 'Plate 1 x 2' });
-const astronaut = buildItemSummary({ type: 'minifig', number: 'fig-000020', name: 'Astronaut' });
+const brick = buildItem({ type: 'part', number: '3001', name: 'Brick 2 x 4' });
+const plate = buildItem({ type: 'part', number: '3023', name: 'Plate 1 x 2' });
+const astronaut = buildItem({ type: 'minifig', number: 'fig-000020', name: 'Astronaut' });
 const explorer = buildCatalogItem({
   contents: [
     buildContentRow(astronaut, { quantity: 2 }),
@@ -90,7 +90,7 @@ it('counts the unsold copies that the user owns', async () => {
 });
 
 it("lists copies of a figure's boxed set", async () => {
-  const boxedSet = buildItemSummary({ number: '71045-3' });
+  const boxedSet = buildItem({ number: '71045-3' });
 
   await renderOwnedItem(buildCatalogItem({ ...astronaut, counterparts: [boxedSet] }), [
     { item: boxedSet },

@@ -59,22 +59,22 @@ async function renderEditor(draft?, { hasPhoto = false } = {}) {
       ),
   });
   const getMocs = () => selectMocs(app.store.getState());
-  async function save() {
+  async function submitForm() {
     await pressButton('Save');
     await screen.findByText(/^(MOC saved|Saved\.)/);
     return getMocs()[0];
   }
-  return { ...app, getMocs, save };
+  return { ...app, getMocs, submitForm };
 }
 
 describe('saving', () => {
   it('creates a private MOC with the text as typed', async () => {
-    const { save } = await renderEditor();
+    const { submitForm } = await renderEditor();
 
     await typeInto('Title', " <script>'; --%_ ");
     await typeInto('Description', 'A crane 🏗️');
 
-    expect(await save()).toMatchObject({
+    expect(await submitForm()).toMatchObject({
       title: "<script>'; --%_",
       description: 'A crane 🏗️',
       visibility: 'private',
@@ -117,14 +117,14 @@ describe('saving', () => {
   });
 
   it('queues a PDF as instructions', async () => {
-    const { store, services, save } = await renderEditor({});
+    const { store, services, submitForm } = await renderEditor({});
     const pdf = { ...buildPickedPhoto(services, '%PDF'), mimeType: 'application/pdf' };
     services.documentPicker.pickDocuments.mockResolvedValueOnce([pdf]);
 
     await pressButton('Add a PDF or images');
     await pressButton(/Choose a PDF/);
     await screen.findByText('1/100');
-    await save();
+    await submitForm();
 
     expect(selectRecordFiles(store.getState(), 'moc', MOC_ID, 'instruction')).toMatchObject([
       { kind: 'pdf', status: 'pending' },
@@ -153,12 +153,12 @@ describe('publishing', () => {
   });
 
   it('asks to accept the community rules first', async () => {
-    const { save } = await renderEditor({}, { hasPhoto: true });
+    const { submitForm } = await renderEditor({}, { hasPhoto: true });
 
     await pressSwitch();
     await pressButton(/agree|accept/i);
 
-    expect(await save()).toMatchObject({ visibility: 'published' });
+    expect(await submitForm()).toMatchObject({ visibility: 'published' });
   });
 
   it("refuses to save after a published MOC's last photo is removed", async () => {
@@ -188,18 +188,21 @@ describe('publishing', () => {
   });
 
   it('is not restored by a form that was open while the MOC was unpublished', async () => {
-    const { store, save } = await renderEditor({ visibility: 'published' }, { hasPhoto: true });
+    const { store, submitForm } = await renderEditor(
+      { visibility: 'published' },
+      { hasPhoto: true },
+    );
     await typeInto('Description', 'Edited');
 
     await act(() => store.dispatch(saveMoc({ id: MOC_ID, title: 'Crane', visibility: 'private' })));
 
-    expect(await save()).toMatchObject({ description: 'Edited', visibility: 'private' });
+    expect(await submitForm()).toMatchObject({ description: 'Edited', visibility: 'private' });
   });
 });
 
 describe('the parts list', () => {
   it('merges an added part into the row of the same part and colour', async () => {
-    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+    const { submitForm } = await renderEditor({ parts: [buildPart(4, 2)] });
 
     await pressButton('Add part');
     await userEvent.press(
@@ -209,18 +212,18 @@ describe('the parts list', () => {
     await typeInto('Quantity', '5');
     await pressButton('Add to list');
 
-    expect((await save()).parts).toEqual([buildPart(4, 7)]);
+    expect((await submitForm()).parts).toEqual([buildPart(4, 7)]);
   });
 
   it('merges two rows when one takes the colour of the other', async () => {
-    const { save } = await renderEditor({ parts: [buildPart(4, 2), buildPart(14, 3)] });
+    const { submitForm } = await renderEditor({ parts: [buildPart(4, 2), buildPart(14, 3)] });
 
     await userEvent.press(await screen.findByText('Yellow · 3001'));
     await pressButton('Colour: Yellow');
     await userEvent.press(await screen.findByRole('radio', { name: 'Red' }));
     await pressButton('Update');
 
-    expect((await save()).parts).toEqual([buildPart(4, 5)]);
+    expect((await submitForm()).parts).toEqual([buildPart(4, 5)]);
   });
 
   it('says how many parts a merge leaves out at the quantity limit', async () => {
@@ -235,11 +238,11 @@ describe('the parts list', () => {
   });
 
   it('changes a quantity in place', async () => {
-    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+    const { submitForm } = await renderEditor({ parts: [buildPart(4, 2)] });
 
     await pressButton('Increase quantity of Brick 2 x 4 · Red');
 
-    expect((await save()).parts).toEqual([buildPart(4, 3)]);
+    expect((await submitForm()).parts).toEqual([buildPart(4, 3)]);
   });
 
   it('shows a quantity as text on a narrow screen', async () => {
@@ -251,12 +254,12 @@ describe('the parts list', () => {
   });
 
   it('removes a row', async () => {
-    const { save } = await renderEditor({ parts: [buildPart(4, 2)] });
+    const { submitForm } = await renderEditor({ parts: [buildPart(4, 2)] });
 
     await userEvent.press(await screen.findByText('Red · 3001'));
     await pressButton('Remove');
 
-    expect((await save()).parts).toEqual([]);
+    expect((await submitForm()).parts).toEqual([]);
   });
 
   it('renders only the visible rows of 3,000, and finds the last by search', async () => {

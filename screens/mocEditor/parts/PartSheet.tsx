@@ -31,7 +31,7 @@ export function PartSheet({ editor, editedPart }: { editor: PartsEditor; editedP
   );
   const close = () => editor.setEditedPart(null);
 
-  function confirm() {
+  function confirmPart() {
     if (!part) {
       setIsPickingColor(true);
       return;
@@ -44,7 +44,7 @@ export function PartSheet({ editor, editedPart }: { editor: PartsEditor; editedP
     }
   }
 
-  function remove(removedKey: string) {
+  function removePart(removedKey: string) {
     close();
     editor.removePart(removedKey);
   }
@@ -52,9 +52,13 @@ export function PartSheet({ editor, editedPart }: { editor: PartsEditor; editedP
   const footer = (
     <Row align="stretch">
       {replacedKey !== null && (
-        <Button label="Remove" variant="danger" flex={1} onPress={() => remove(replacedKey)} />
+        <Button label="Remove" variant="danger" flex={1} onPress={() => removePart(replacedKey)} />
       )}
-      <Button label={replacedKey === null ? 'Add to list' : 'Update'} flex={2} onPress={confirm} />
+      <Button
+        label={replacedKey === null ? 'Add to list' : 'Update'}
+        flex={2}
+        onPress={confirmPart}
+      />
     </Row>
   );
 
