@@ -66,3 +66,18 @@ it("closes on Android's back button", async () => {
 
   expect(screen.queryByRole('heading', { name: 'Sort by' })).toBeNull();
 });
+
+it('hides the screen from TalkBack while it is open', async () => {
+  await renderScreen(<SortControl onChange={jest.fn()} />);
+  const getHiddenViews = () =>
+    screen.UNSAFE_queryAllByProps({
+      importantForAccessibility: 'no-hide-descendants',
+      collapsable: false,
+    });
+
+  await openSheet();
+  expect(getHiddenViews()).not.toHaveLength(0);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(getHiddenViews()).toHaveLength(0);
+});

@@ -12,6 +12,8 @@ import { createStyleHook, RADIUS, SPACING } from '@/components/theme';
 import { useHardwareBackPress } from '@/hooks/useHardwareBackPress';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
+import { useOpenSheetRegistration } from './SheetProvider';
+
 interface SheetModalProps {
   label: string;
   isFullHeight?: boolean;
@@ -53,6 +55,7 @@ export function SheetModal({ label, isFullHeight = false, onClose, children }: S
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
 
+  useOpenSheetRegistration();
   useHardwareBackPress(onClose);
   useLayoutEffect(() => {
     const modal = modalRef.current;
