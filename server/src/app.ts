@@ -4,7 +4,6 @@ import { requestId } from 'hono/request-id';
 import type { Dependencies } from './dependencies';
 import { ApiError } from './http/ApiError';
 import { limitJsonBodySize } from './http/bodyLimit';
-import { compressResponses } from './http/compression';
 import { createErrorHandler } from './http/errorHandler';
 import { logRequests } from './http/requestLogger';
 import { createRouter, type Router } from './http/router';
@@ -49,7 +48,7 @@ export function createApp(dependencies: Dependencies): Router {
     const origin = config.CORS_ORIGINS.includes('*') ? '*' : config.CORS_ORIGINS;
     app.use(cors({ origin, exposeHeaders: ['ETag', 'Retry-After'], maxAge: 600 }));
   }
-  app.use(compressResponses(), limitJsonBodySize());
+  app.use(limitJsonBodySize());
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'sessionToken', {
     type: 'http',

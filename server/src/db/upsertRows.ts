@@ -1,9 +1,20 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { MySqlTable } from 'drizzle-orm/mysql-core';
+import { memoize } from 'es-toolkit';
 
 import type { QueryExecutor } from './database';
+import { precompileSql } from './precompileSql';
 
 const ROWS_PER_STATEMENT = 1_000;
+
+const getUpsertClauses = memoize((table: MySqlTable) => {
+  const columns = Object.values(getTableColumns(table));
+  const assignments = columns.map((column) => sql`${column} = VALUES(${column})`);
+  return {
+    insertClause: precompileSql(sql`INSERT INTO ${table} ${columns}`),
+    updateClause: precompileSql(sql`ON DUPLICATE KEY UPDATE ${sql.join(assignments, sql`, `)}`),
+  };
+});
 
 /**
  * Inserts complete rows, or overwrites the stored rows with the same key. Each batch is one nested
@@ -15,17 +26,11 @@ export async function upsertRows<Table extends MySqlTable>(
   rows: Iterable<Table['$inferSelect']>,
 ): Promise<void> {
   const columnEntries = Object.entries(getTableColumns<MySqlTable>(table));
-  const columns = columnEntries.map(([, column]) => column);
-  const assignments = sql.join(
-    columns.map((column) => sql`${column} = VALUES(${column})`),
-    sql`, `,
-  );
+  const { insertClause, updateClause } = getUpsertClauses(table);
 
   let batch: unknown[][] = [];
   async function writeBatch(): Promise<void> {
-    await executor.execute(
-      sql`INSERT INTO ${table} ${columns} VALUES ${sql.param(batch)} ON DUPLICATE KEY UPDATE ${assignments}`,
-    );
+    await executor.execute(sql`${insertClause} VALUES ${sql.param(batch)} ${updateClause}`);
     batch = [];
   }
 

@@ -1,10 +1,12 @@
 import type { Context, TypedResponse } from 'hono';
 
+import { JSON_HEADERS, respondWithText } from './compressedResponse';
+
 /**
  * Responds with `fields` and, under `listName`, a list whose elements are already JSON. The route's
  * schema checks the type of `fields`, but not of the elements.
  */
-export function respondWithSerializedList<Fields extends object, ListName extends string>(
+export async function respondWithSerializedList<Fields extends object, ListName extends string>(
   context: Context,
   fields: Fields,
   listName: ListName,
@@ -14,8 +16,6 @@ export function respondWithSerializedList<Fields extends object, ListName extend
     ([name, value]) => `"${name}":${JSON.stringify(value)}`,
   );
   members.push(`"${listName}":[${serializedElements.join()}]`);
-  const response: Response = context.body(Buffer.from(`{${members.join()}}`), 200, {
-    'Content-Type': 'application/json',
-  });
+  const response = await respondWithText(context, `{${members.join()}}`, JSON_HEADERS);
   return response as Response & TypedResponse<Fields & Record<ListName, never[]>, 200, 'json'>;
 }

@@ -6,13 +6,12 @@ import { createInterface } from 'node:readline';
 import packageJson from '../../package.json';
 import { BUILD_DIRECTORY } from '../paths';
 
-const [, ...NODE_ARGUMENTS] = packageJson.scripts.start.split(' ');
-
 /** Starts the built server as `npm start` does, and resolves when it accepts requests. */
 export async function startServerProcess(environment: Record<string, string>) {
-  const child = spawn(process.execPath, NODE_ARGUMENTS, {
+  const child = spawn(packageJson.scripts.start, {
+    shell: true,
     cwd: path.dirname(BUILD_DIRECTORY),
-    env: environment,
+    env: { ...environment, PATH: path.dirname(process.execPath) },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit').then(() => child.exitCode);

@@ -3,6 +3,7 @@ import { etag, RETAINED_304_HEADERS } from 'hono/etag';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { currencyQuerySchema } from '../../http/schemas';
@@ -44,7 +45,7 @@ export function createBagCodeRoutes({ catalog, database }: Dependencies): Router
       }
       const { currency } = context.req.valid('query');
       const valueRanges = await getValueRanges(database, bagCode.item.id, currency);
-      return context.json({ ...bagCode, valueRanges }, 200);
+      return respondWithJson(context, { ...bagCode, valueRanges });
     })
     .openapi(listBagCodesRoute, async (context) => {
       const { bagCodes } = catalog.getSnapshot();
@@ -56,6 +57,6 @@ export function createBagCodeRoutes({ catalog, database }: Dependencies): Router
         valueRanges: rangesByItemId.get(bagCode.item.id) ?? [],
       }));
       context.header('Cache-Control', 'no-cache');
-      return context.json({ items }, 200);
+      return respondWithJson(context, { items });
     });
 }

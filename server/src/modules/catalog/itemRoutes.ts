@@ -2,6 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { currencyQuerySchema, uuidSchema } from '../../http/schemas';
@@ -43,13 +44,13 @@ export function createItemRoutes({ catalog, database }: Dependencies): Router {
       const item = requireItem(snapshot, context.req.valid('param').id);
       const { currency } = context.req.valid('query');
       const valueRanges = await getValueRanges(database, item.id, currency);
-      return context.json({ ...buildItemDetail(snapshot, item), valueRanges }, 200);
+      return respondWithJson(context, { ...buildItemDetail(snapshot, item), valueRanges });
     })
     .openapi(listAppearancesRoute, (context) => {
       const snapshot = catalog.getSnapshot();
       const item = requireItem(snapshot, context.req.valid('param').id);
       const offset = parseOffsetCursor(context.req.valid('query').cursor);
-      return context.json(buildAppearancePage(snapshot, item.id, offset), 200);
+      return respondWithJson(context, buildAppearancePage(snapshot, item.id, offset));
     });
 }
 

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { parseOffsetCursor } from './paging';
@@ -49,12 +50,12 @@ export function createReferenceRoutes({ catalog }: Dependencies): Router {
   });
 
   return createRouter()
-    .openapi(getFacetsRoute, (context) => context.json(catalog.getSnapshot().facets, 200))
+    .openapi(getFacetsRoute, (context) => respondWithJson(context, catalog.getSnapshot().facets))
     .openapi(listColorsRoute, (context) =>
-      context.json({ items: [...catalog.getSnapshot().colors] }, 200),
+      respondWithJson(context, { items: [...catalog.getSnapshot().colors] }),
     )
     .openapi(getSetIndexRoute, (context) => {
       const offset = parseOffsetCursor(context.req.valid('query').cursor);
-      return context.json(buildSetIndexPage(catalog.getSnapshot().listedSets, offset), 200);
+      return respondWithJson(context, buildSetIndexPage(catalog.getSnapshot().listedSets, offset));
     });
 }

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { PAGE_SIZE } from '../../http/schemas';
@@ -32,7 +33,7 @@ export function createSearchRoutes({ catalog }: Dependencies): Router {
       offset,
     });
     const nextCursor = createNextCursor(offset + PAGE_SIZE, totalCount);
-    return context.json({ items, nextCursor, totalCount }, 200);
+    return respondWithJson(context, { items, nextCursor, totalCount });
   });
 }
 

@@ -1,6 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithText } from '../../http/compressedResponse';
 import { describeJsonBody, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { REQUIRED_AUTHENTICATION, requireUser } from '../auth/authentication';
@@ -36,7 +37,11 @@ export function createExportRoutes(dependencies: Dependencies): Router {
     }),
     async (context) => {
       const csv = await formatCollectionCsv(database, catalog.getSnapshot(), context.var.user.id);
-      return context.body(csv, 200, createDownloadHeaders('text/csv', 'studshelf-collection.csv'));
+      return respondWithText(
+        context,
+        csv,
+        createDownloadHeaders('text/csv', 'studshelf-collection.csv'),
+      );
     },
   );
 
@@ -58,10 +63,10 @@ export function createExportRoutes(dependencies: Dependencies): Router {
       const parts = resolveParts(catalog.getSnapshot(), context.req.valid('json').parts);
       if (context.req.valid('query').format === 'rebrickable-csv') {
         const csv = formatRebrickableCsv(parts);
-        return context.body(csv, 200, createDownloadHeaders('text/csv', 'parts.csv'));
+        return respondWithText(context, csv, createDownloadHeaders('text/csv', 'parts.csv'));
       }
       const xml = await formatBrickLinkXml(database, parts);
-      return context.body(xml, 200, createDownloadHeaders('text/xml', 'wanted-list.xml'));
+      return respondWithText(context, xml, createDownloadHeaders('text/xml', 'wanted-list.xml'));
     },
   );
 

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { identifyUser, OPTIONAL_AUTHENTICATION } from '../auth/authentication';
@@ -39,7 +40,7 @@ export function createGalleryRoutes(dependencies: Dependencies): Router {
       const { q: query = '', cursor } = context.req.valid('query');
       const viewerId = context.var.viewer?.id ?? null;
       const page = await getGalleryPage(database, { query, cursor, viewerId });
-      return context.json(page, 200, UNCACHED_HEADERS);
+      return respondWithJson(context, page, UNCACHED_HEADERS);
     },
   );
 
@@ -77,7 +78,7 @@ export function createGalleryRoutes(dependencies: Dependencies): Router {
         photos: moc.photos,
         instructions: moc.instructions,
       };
-      return context.json(mocDetail, 200, UNCACHED_HEADERS);
+      return respondWithJson(context, mocDetail, UNCACHED_HEADERS);
     },
   );
 

@@ -5,6 +5,7 @@ import { createMiddleware } from 'hono/factory';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { limitBodySize } from '../../http/bodyLimit';
+import { JSON_HEADERS, respondWithText } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRateLimiter } from '../../http/rateLimiter';
 import { createRouter, type Router } from '../../http/router';
@@ -64,12 +65,8 @@ export function createImportRoutes(dependencies: Dependencies): Router {
         }
         const bytes = new Uint8Array(await file.arrayBuffer());
         const preview = await createImportPreview(dependencies, { bytes, target, answers });
-        const headers = { 'Content-Type': 'application/json' };
-        return context.newResponse(
-          await serializePreview(preview),
-          200,
-          headers,
-        ) as PreviewResponse;
+        const json = await serializePreview(preview);
+        return (await respondWithText(context, json, JSON_HEADERS)) as PreviewResponse;
       },
     );
   }

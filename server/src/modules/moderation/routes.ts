@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRateLimiter } from '../../http/rateLimiter';
 import { createRouter, type Router } from '../../http/router';
@@ -58,7 +59,7 @@ export function createModerationRoutes(dependencies: Dependencies): Router {
       },
     }),
     async (context) =>
-      context.json({ items: await listBlockedUsers(database, context.var.user.id) }, 200),
+      respondWithJson(context, { items: await listBlockedUsers(database, context.var.user.id) }),
   );
 
   router.openapi(

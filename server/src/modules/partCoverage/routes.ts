@@ -3,6 +3,7 @@ import { createRoute } from '@hono/zod-openapi';
 import type { QueryExecutor } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { REQUIRED_AUTHENTICATION, requireUser } from '../auth/authentication';
@@ -60,9 +61,9 @@ export function createPartCoverageRoutes(dependencies: Dependencies): Router {
       const requiredItems = await listRequiredItems(database, catalog, userId, query);
       const availableCopies = await listAvailableCopies(database, userId);
       const { colorMatch } = query;
-      return context.json(
+      return respondWithJson(
+        context,
         calculatePartCoverage(catalog, { requiredItems, availableCopies, colorMatch }),
-        200,
       );
     },
   );

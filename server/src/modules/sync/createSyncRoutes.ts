@@ -1,6 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { respondWithSerializedList } from '../../http/serializedList';
@@ -93,7 +94,7 @@ export function createSyncRoutes<Input extends WriteHeader, Row extends ContentR
     async (context) => {
       const { records } = context.req.valid('json');
       const results = await pushRecords(dependencies, definition, context.var.user.id, records);
-      return context.json({ results, serverTime: getServerTime() }, 200);
+      return respondWithJson(context, { results, serverTime: getServerTime() });
     },
   );
 

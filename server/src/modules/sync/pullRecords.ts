@@ -16,6 +16,10 @@ const START_POSITION: ChangePosition = { syncVersion: 0, id: NIL_UUID };
 
 const cursorSchema = z.tuple([uuidSchema, z.int().nonnegative(), uuidSchema]);
 
+function formatCursor(epoch: string, { syncVersion, id }: ChangePosition): string {
+  return encodeCursor([epoch, syncVersion, id]);
+}
+
 function parseCursor(cursor: string | undefined, currentEpoch: string): ChangePosition {
   if (!cursor) {
     return START_POSITION;
@@ -44,25 +48,27 @@ function takePage<Element>(
 }
 
 /** Returns the next page of the user's changes after `cursor`, tombstones included. */
-export function pullRecords<Input extends WriteHeader, Row extends ContentRow, Body>(
+export async function pullRecords<Input extends WriteHeader, Row extends ContentRow, Body>(
   { database, catalog, clock }: Dependencies,
   definition: RecordDefinition<Input, Row, Body>,
   userId: string,
   cursor: string | undefined,
 ) {
   const { recordType, table } = definition;
+  const scope = { userId, recordType };
+  const epoch = await getSyncEpoch(database);
+  const position = parseCursor(cursor, epoch);
+
+  // Most pulls find nothing, and need no transaction for that.
+  const [firstChange] = await listChanges(database, scope, position, 1);
+  if (!firstChange) {
+    return { serializedRecords: [], cursor: formatCursor(epoch, position), hasMore: false };
+  }
 
   // One snapshot, so that each record's content belongs to the `updatedAt` that is sent with it.
   return database.transaction(
     async (executor) => {
-      const epoch = await getSyncEpoch(executor);
-      const position = parseCursor(cursor, epoch);
-      const changes = await listChanges(
-        executor,
-        { userId, recordType },
-        position,
-        MAX_PULL_RECORD_COUNT + 1,
-      );
+      const changes = await listChanges(executor, scope, position, MAX_PULL_RECORD_COUNT + 1);
 
       // The stored sizes bound what is loaded. Responses add items and files, so are measured again.
       const loadedChanges = takePage(
@@ -83,7 +89,7 @@ export function pullRecords<Input extends WriteHeader, Row extends ContentRow, B
       const lastPosition = changes[serializedRecords.length - 1] ?? position;
       return {
         serializedRecords,
-        cursor: encodeCursor([epoch, lastPosition.syncVersion, lastPosition.id]),
+        cursor: formatCursor(epoch, lastPosition),
         hasMore: changes.length > serializedRecords.length,
       };
     },

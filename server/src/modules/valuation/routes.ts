@@ -2,6 +2,7 @@ import { createRoute, z } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { respondWithJson } from '../../http/compressedResponse';
 import { describeJsonResponse, ERROR_RESPONSES } from '../../http/openApi';
 import { createRouter, type Router } from '../../http/router';
 import { currencyQuerySchema, uuidSchema } from '../../http/schemas';
@@ -32,10 +33,10 @@ export function createValuationRoutes(dependencies: Dependencies): Router {
     }),
     async (context) => {
       const currencies = await listRateCurrencies(database);
-      return context.json(
-        { currencies, displayCurrencies: listOfferedCurrencies(currencies) },
-        200,
-      );
+      return respondWithJson(context, {
+        currencies,
+        displayCurrencies: listOfferedCurrencies(currencies),
+      });
     },
   );
 
@@ -60,7 +61,7 @@ export function createValuationRoutes(dependencies: Dependencies): Router {
         throw new ApiError('not_found', `no catalog item has id ${itemId}`);
       }
       const query = { itemId, currency, currentDate: getUtcDate(clock.now()) };
-      return context.json(await getValueHistory(database, query, await getRateTable()), 200);
+      return respondWithJson(context, await getValueHistory(database, query, await getRateTable()));
     },
   );
 
