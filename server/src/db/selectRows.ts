@@ -17,9 +17,12 @@ export async function selectRows<Table extends MySqlTable>(
   executor: QueryExecutor,
   table: Table,
   condition: SQL | undefined,
+  orderAndLimit: SQL = sql``,
 ): Promise<Table['$inferSelect'][]> {
   const columnEntries = Object.entries(getTableColumns<MySqlTable>(table));
-  const [result] = await executor.execute(sql`${getSelectClause(table)} WHERE ${condition}`);
+  const [result] = await executor.execute(
+    sql`${getSelectClause(table)} WHERE ${condition} ${orderAndLimit}`,
+  );
   const rows: Record<string, unknown>[] = Array.isArray(result) ? result : [];
   for (const row of rows) {
     for (const [key, column] of columnEntries) {

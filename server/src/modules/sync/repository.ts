@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, count, eq, gt, inArray, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, or, sql } from 'drizzle-orm';
 import { NIL as NIL_UUID } from 'uuid';
 
+import { isUuidIn } from '../../db/columns';
 import type { QueryExecutor, Transaction } from '../../db/database';
+import { selectRows } from '../../db/selectRows';
 import { upsertRows } from '../../db/upsertRows';
 import { ApiError } from '../../http/ApiError';
 import { users } from '../auth/tables';
@@ -47,10 +49,11 @@ export function listSyncRecords(
   recordType: RecordType,
   ids: string[],
 ): Promise<SyncRecord[]> {
-  return executor
-    .select()
-    .from(syncRecords)
-    .where(and(eq(syncRecords.recordType, recordType), inArray(syncRecords.id, ids)));
+  return selectRows(
+    executor,
+    syncRecords,
+    and(eq(syncRecords.recordType, recordType), isUuidIn(syncRecords.id, ids)),
+  );
 }
 
 export async function findSyncRecord(
@@ -93,17 +96,17 @@ export function listChanges(
   after: ChangePosition,
   limit: number,
 ) {
-  const { id, syncVersion, updatedAt, deletedAt, contentBytes } = syncRecords;
+  const { id, syncVersion } = syncRecords;
   const isAfterPosition = or(
     gt(syncVersion, after.syncVersion),
     and(eq(syncVersion, after.syncVersion), gt(id, after.id)),
   );
-  return executor
-    .select({ id, syncVersion, updatedAt, deletedAt, contentBytes })
-    .from(syncRecords)
-    .where(and(isInScope(scope), isAfterPosition))
-    .orderBy(syncVersion, id)
-    .limit(limit);
+  return selectRows(
+    executor,
+    syncRecords,
+    and(isInScope(scope), isAfterPosition),
+    sql`ORDER BY ${syncVersion}, ${id} LIMIT ${limit}`,
+  );
 }
 
 export interface RecordCounts {
